@@ -1,0 +1,91 @@
+import type { Language } from '@home-care-crm/core/common/language';
+
+const en = {
+  open: 'Chat with us',
+  unread: 'new replies:',
+  minimise: 'Minimize the chat',
+  subtitle: 'A person on our team will answer',
+  otherLanguage: 'Español',
+  greeting: 'Hello! How can we help you today?',
+  client: 'I need care',
+  clientHint: 'For me or someone I love',
+  caregiver: "I'm looking for work",
+  caregiverHint: 'As a caregiver or nurse',
+  chooseOne: 'Choose one to start.',
+  name: 'Your name',
+  nameMissing: 'Tell us what to call you.',
+  phone: 'Mobile number (optional)',
+  phoneHint: 'If you leave this page, we may text you our answer.',
+  firstMessage: 'Message (optional)',
+  start: 'Start the chat',
+  emergencies: 'This chat is not for emergencies.',
+  conversation: 'Conversation',
+  earlier: 'Show earlier messages',
+  loading: 'Loading your chat…',
+  you: 'You',
+  waiting: 'Thank you. Our answer will appear here, even if you come back later.',
+  write: 'Write a message',
+  send: 'Send',
+  attach: 'Add a photo or PDF',
+  sending: 'Sending…',
+  sent: 'Sent',
+  retry: 'Retry',
+  discard: 'Discard',
+  tooLarge: 'That file is over 10 MB. Choose a smaller one.',
+  unreachable: 'No connection. Check it and try again.',
+  offline: 'Reconnecting… What you write is kept.',
+  fileFailed: 'Could not load. Tap to try again:',
+  end: 'End chat',
+  endQuestion: 'End this chat and remove it from this device? We keep our copy.',
+  keep: 'Keep chatting',
+};
+
+export type Words = typeof en;
+
+const es: Words = {
+  open: 'Escríbenos',
+  unread: 'respuestas nuevas:',
+  minimise: 'Minimizar el chat',
+  subtitle: 'Te responderá una persona',
+  otherLanguage: 'English',
+  greeting: '¡Hola! ¿Cómo podemos ayudarte hoy?',
+  client: 'Necesito cuidados',
+  clientHint: 'Para mí o para un ser querido',
+  caregiver: 'Busco trabajo',
+  caregiverHint: 'En cuidados o enfermería',
+  chooseOne: 'Elige una opción para empezar.',
+  name: 'Tu nombre',
+  nameMissing: 'Dinos cómo te llamas.',
+  phone: 'Número de celular (opcional)',
+  phoneHint: 'Si sales de esta página, podemos responderte por mensaje de texto.',
+  firstMessage: 'Mensaje (opcional)',
+  start: 'Iniciar el chat',
+  emergencies: 'Este chat no es para emergencias.',
+  conversation: 'Conversación',
+  earlier: 'Ver mensajes anteriores',
+  loading: 'Cargando tu chat…',
+  you: 'Tú',
+  waiting: 'Gracias. Nuestra respuesta aparecerá aquí, aunque vuelvas más tarde.',
+  write: 'Escribe un mensaje',
+  send: 'Enviar',
+  attach: 'Añadir una foto o un PDF',
+  sending: 'Enviando…',
+  sent: 'Enviado',
+  retry: 'Reintentar',
+  discard: 'Descartar',
+  tooLarge: 'Ese archivo pasa de 10 MB. Elige uno más pequeño.',
+  unreachable: 'Sin conexión. Revísala e inténtalo de nuevo.',
+  offline: 'Reconectando… Lo que escribas se conserva.',
+  fileFailed: 'No se pudo cargar. Toca para reintentar:',
+  end: 'Terminar',
+  endQuestion: '¿Terminar este chat y borrarlo de este dispositivo? Conservamos nuestra copia.',
+  keep: 'Seguir escribiendo',
+};
+
+export const WORDS: Record<Language, Words> = { en, es };
+
+/** What the script tag asks for; otherwise Spanish when the page or the browser is in Spanish. */
+export function preferredLanguage(asked: string | undefined): Language {
+  const hints = asked ? [asked] : [document.documentElement.lang, navigator.language];
+  return hints.some(hint => /^es\b/i.test(hint)) ? 'es' : 'en';
+}
