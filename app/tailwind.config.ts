@@ -1,3 +1,4 @@
+// @ts-expect-error The preset's declaration file is empty.
 import nativewind from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import { BREAKPOINTS, COLORS } from './src/theme/tokens';
