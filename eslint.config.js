@@ -5,14 +5,18 @@ import typescript from 'typescript-eslint';
 
 const root = import.meta.dirname;
 
-/** Each layer may import only from those after it. */
-function layers(folder, names) {
-  return names.slice(1).map((name, index) => ({
-    target: `${folder}/${name}`,
-    from: names.slice(0, index + 1).map(above => `${folder}/${above}`),
-    message: `Imports run one way: ${names.join(' → ')}.`,
-  }));
-}
+const APP_LAYERS = ['screens', 'components', 'hooks', 'services', 'utils'];
+// Toasts and questions are shown by calling a function, which any layer may do.
+const CALLABLE = { components: ['./common/Toasts.tsx', './common/Confirm.tsx'] };
+
+const appLayers = APP_LAYERS.flatMap((layer, index) =>
+  APP_LAYERS.slice(0, index).map(above => ({
+    target: `app/src/${layer}`,
+    from: `app/src/${above}`,
+    except: CALLABLE[above] ?? [],
+    message: `Imports run one way: ${APP_LAYERS.join(' → ')}.`,
+  })),
+);
 
 const importDirection = [
   { target: 'core', from: ['app', 'server', 'widget'], message: 'core stands alone.' },
@@ -30,7 +34,7 @@ const importDirection = [
     from: ['scripts', 'e2e', 'bench', 'server/test'],
     message: 'The product does not import its tests or tools.',
   },
-  ...layers('app/src', ['screens', 'components', 'hooks', 'services', 'utils']),
+  ...appLayers,
 ];
 
 export default defineConfig([

@@ -48,6 +48,11 @@ export const programs = {
     suites: 'the tests against an independent SMPP carrier',
     find: () => perlWith('Net::SMPP'),
   },
+  openssl: {
+    debianPackage: 'openssl',
+    suites: 'the tests over TLS',
+    find: () => onPath('openssl'),
+  },
   kamailio: {
     debianPackage: 'kamailio',
     suites: 'the tests against an independent SIP carrier',

@@ -1,0 +1,54 @@
+import { cp, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { ROOT, runQuietly } from '../support/shell';
+import { precompress } from './precompress';
+import { buildWeb } from './web';
+
+export interface Target {
+  /** Globs of the files that it is made from, besides the lockfile and these scripts. */
+  sources: string[];
+  /** Inside dist/. */
+  output: string;
+  build: (output: string) => Promise<void>;
+}
+
+async function buildServer(output: string): Promise<void> {
+  const { build } = await import('tsdown');
+  await build({
+    config: false,
+    cwd: ROOT,
+    entry: 'server/src/cli.ts',
+    outDir: output,
+    target: 'node20.19',
+    fixedExtension: false,
+    dts: false,
+    logLevel: 'error',
+  });
+}
+
+async function buildWidget(output: string): Promise<void> {
+  await runQuietly(['npm', 'run', 'build', '-w', 'widget']);
+  await rm(output, { recursive: true, force: true });
+  await cp(join(ROOT, 'widget/dist'), output, { recursive: true });
+  await precompress(output);
+}
+
+export const targets = {
+  web: {
+    sources: ['app/*', 'app/{assets,public,scripts,src,worker}/**', 'core/src/**'],
+    output: 'web',
+    build: buildWeb,
+  },
+  server: {
+    sources: ['package.json', 'server/src/**', 'core/src/**'],
+    output: 'server',
+    build: buildServer,
+  },
+  widget: {
+    sources: ['widget/*', 'widget/src/**', 'core/src/**'],
+    output: 'widget',
+    build: buildWidget,
+  },
+} satisfies Record<string, Target>;
+
+export type TargetName = keyof typeof targets;

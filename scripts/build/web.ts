@@ -1,0 +1,41 @@
+import { cp, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { glob } from 'tinyglobby';
+import { ROOT, runQuietly } from '../support/shell';
+import { fingerprint } from './fingerprint';
+import { precompress } from './precompress';
+
+const EXPORT = join(ROOT, 'app/dist');
+
+async function buildServiceWorker(): Promise<void> {
+  const { build } = await import('tsdown');
+  await build({
+    config: false,
+    cwd: join(ROOT, 'app/worker'),
+    entry: 'serviceWorker.ts',
+    outDir: EXPORT,
+    outputOptions: { entryFileNames: 'sw.js' },
+    format: 'iife',
+    platform: 'browser',
+    target: 'es2020',
+    deps: { alwaysBundle: () => true },
+    define: { OFFLINE_FILES: await listOfflineFiles(), 'process.env.NODE_ENV': '"production"' },
+    minify: true,
+    clean: false,
+    dts: false,
+    logLevel: 'error',
+  });
+}
+
+async function listOfflineFiles(): Promise<string> {
+  const files = await glob('**', { cwd: EXPORT, ignore: 'metadata.json', dot: true });
+  return JSON.stringify(files.sort().map(url => ({ url, revision: fingerprint(EXPORT, [url]) })));
+}
+
+export async function buildWeb(output: string): Promise<void> {
+  await runQuietly(['npm', 'run', 'build:web', '-w', 'app'], { NODE_ENV: 'production' });
+  await buildServiceWorker();
+  await precompress(EXPORT);
+  await rm(output, { recursive: true, force: true });
+  await cp(EXPORT, output, { recursive: true });
+}
