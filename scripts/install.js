@@ -19,6 +19,12 @@ if (isStale) {
   process.stderr.write('Installing packages…\n');
   const command = existsSync('node_modules') ? ['install', '--no-save'] : ['ci'];
   // SQLite's driver is the only one that needs its script. The build runs that beside other work.
-  const flags = ['--ignore-scripts', '--include=dev', '--no-audit', '--no-fund', '--loglevel=error'];
+  const flags = [
+    '--ignore-scripts',
+    '--include=dev',
+    '--no-audit',
+    '--no-fund',
+    '--loglevel=error',
+  ];
   process.exit(spawnSync('npm', [...command, ...flags], { stdio: ['ignore', 2, 2] }).status ?? 1);
 }

@@ -25,7 +25,8 @@ async function refreshTarget(name: TargetName): Promise<void> {
     expandDirectories: false,
   });
   const current = fingerprint(ROOT, sources);
-  if (existsSync(output) && existsSync(stamp) && (await readFile(stamp, 'utf8')) === current) return;
+  if (existsSync(output) && existsSync(stamp) && (await readFile(stamp, 'utf8')) === current)
+    return;
 
   await rm(stamp, { force: true });
   await timed(name, () => target.build(output));

@@ -35,11 +35,25 @@ export const steps: Record<string, Step> = {
   build: { prepare: product, commands: () => [] },
   native: { commands: () => [['npm', 'run', 'build:native', '-w', 'app']] },
   lint: { commands: () => [['npx', 'eslint', '--max-warnings=0', '.']] },
-  postgres: { needs: ['postgres'], uses: PEERS, prepare: sqliteDriver, commands: vitest('postgres') },
+  postgres: {
+    needs: ['postgres'],
+    uses: PEERS,
+    prepare: sqliteDriver,
+    commands: vitest('postgres'),
+  },
   sqlite: { uses: PEERS, prepare: sqliteDriver, commands: vitest('sqlite') },
   app: {
     commands: (workers, report) => [
-      ['npm', 'test', '-w', 'app', '--', `--maxWorkers=${workers}`, '--json', `--outputFile=${report}`],
+      [
+        'npm',
+        'test',
+        '-w',
+        'app',
+        '--',
+        `--maxWorkers=${workers}`,
+        '--json',
+        `--outputFile=${report}`,
+      ],
     ],
   },
   types: { commands: () => TYPESCRIPT_PROJECTS.map(project => ['npx', 'tsc', '-p', project]) },
