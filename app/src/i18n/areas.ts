@@ -12,6 +12,7 @@ import { pipelines } from './locales/pipelines';
 import { practice } from './locales/practice';
 import { reviews } from './locales/reviews';
 import { settings } from './locales/settings';
+import { shell } from './locales/shell';
 import { thread } from './locales/thread';
 
 export const AREAS = {
@@ -29,6 +30,7 @@ export const AREAS = {
   practice,
   reviews,
   settings,
+  shell,
   thread,
 };
 
