@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import type { DeviceState } from '../store/store';
+
+export const useDeviceState = useSelector.withTypes<DeviceState>();

@@ -1,0 +1,66 @@
+import { t } from 'i18next';
+import { Component, Suspense, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '../components/common/EmptyState';
+import { LoadingRows } from '../components/common/QueryView';
+import { useDeviceState } from '../hooks/useDeviceState';
+import { reloadPage } from '../utils/browserPage';
+import { openTab } from './navigate';
+import { SCREENS } from './registry';
+
+/** A screen that throws, or whose code cannot be fetched, leaves the rest of the app usable. */
+class FaultBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
+  override state = { failed: false };
+
+  static getDerivedStateFromError(): { failed: boolean } {
+    return { failed: true };
+  }
+
+  private readonly retry = (): void => {
+    reloadPage();
+    this.setState({ failed: false });
+  };
+
+  override render(): ReactNode {
+    if (!this.state.failed) return this.props.children;
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('shell.broken')}
+        hint={t('shell.brokenHint')}
+        action={{ label: t('common.retry'), onPress: this.retry }}
+      />
+    );
+  }
+}
+
+export function ScreenGate({
+  name,
+  children,
+}: {
+  name: string;
+  children: ReactNode;
+}): ReactElement {
+  const isAdmin = useDeviceState(state => state.session.account?.user.role === 'admin');
+  if (!isAdmin && SCREENS.some(screen => screen.name === name && screen.access === 'admin')) {
+    return (
+      <EmptyState
+        icon="lock-outline"
+        title={t('shell.notAllowed')}
+        hint={t('shell.notAllowedHint')}
+        action={{ label: t('shell.toInbox'), onPress: () => openTab('Inbox') }}
+      />
+    );
+  }
+  const loading = (
+    <View className="w-full max-w-2xl self-center px-4 pt-20">
+      <LoadingRows />
+    </View>
+  );
+  return (
+    <FaultBoundary>
+      <Suspense fallback={loading}>{children}</Suspense>
+    </FaultBoundary>
+  );
+}

@@ -1,0 +1,20 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Draft } from '../../types/draft';
+import { signedOut } from './sessionSlice';
+
+/** By thread. */
+const initialState: Record<string, Draft> = {};
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    draftStored(state, { payload }: PayloadAction<{ id: string; value: Draft | null }>) {
+      if (payload.value) state[payload.id] = payload.value;
+      else delete state[payload.id];
+    },
+  },
+  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+});
+
+export const { draftStored } = draftsSlice.actions;

@@ -1,0 +1,4 @@
+/** What is in a thread's composer. */
+export interface Draft {
+  body: string;
+}
