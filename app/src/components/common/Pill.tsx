@@ -6,7 +6,7 @@ import { TONES, type Tone } from '../../theme/tones';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-interface PillProps {
+export interface PillProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
@@ -27,7 +27,7 @@ export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement
   );
 }
 
-const TYPE_TONES: Record<ContactType, Tone> = {
+export const CONTACT_TYPE_TONES: Record<ContactType, Tone> = {
   client: 'tint',
   caregiver: 'success',
   other: 'neutral',
@@ -35,5 +35,5 @@ const TYPE_TONES: Record<ContactType, Tone> = {
 
 export function ContactTypePill({ type }: { type: ContactType }): ReactElement {
   const { t } = useTranslation();
-  return <Pill label={t(`common.contactType.${type}`)} tone={TYPE_TONES[type]} />;
+  return <Pill label={t(`common.contactType.${type}`)} tone={CONTACT_TYPE_TONES[type]} />;
 }

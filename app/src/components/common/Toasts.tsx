@@ -40,9 +40,16 @@ export function toastError(error: unknown): void {
   toast(problemOf(error).message, { tone: 'danger' });
 }
 
-export function hideToast(): void {
+function runAction(action: Note['action']): void {
+  if (!action) return;
   showing = null;
   Toast.hide();
+  action.onPress();
+}
+
+/** Does what the button of the toast in view would, such as Undo. */
+export function pressToastAction(): void {
+  if (showing && showing.until > Date.now()) runAction(showing.note.action);
 }
 
 function NoteBar({ text, tone, action }: Note): ReactElement {
@@ -58,10 +65,7 @@ function NoteBar({ text, tone, action }: Note): ReactElement {
       {action && (
         <Touchable
           className="min-h-11 justify-center rounded-xl px-3"
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
+          onPress={() => runAction(action)}
         >
           <AppText variant="label" weight="bold" color="white" className="underline">
             {action.label}
