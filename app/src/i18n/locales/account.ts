@@ -1,3 +1,38 @@
 import { bilingual } from '../bilingual';
 
-export const account = bilingual({ en: {}, es: {} });
+export const account = bilingual({
+  en: {
+    menu: 'Menu',
+    title: 'My account',
+    role: { admin: 'Admin', staff: 'Staff' },
+    name: 'Name',
+    changeName: 'Change your name',
+    nameHint: 'Your colleagues see it on your replies and notes.',
+    language: 'Language',
+    followDevice: 'Same as this device',
+    changePassword: 'Change password',
+    currentPassword: 'Current password',
+    passwordChanged: 'Password changed',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out with unsent messages?',
+    unsent_one: '1 message has not been sent yet. Signing out discards it.',
+    unsent_other: '{{count}} messages have not been sent yet. Signing out discards them.',
+  },
+  es: {
+    menu: 'Menú',
+    title: 'Mi cuenta',
+    role: { admin: 'Administración', staff: 'Personal' },
+    name: 'Nombre',
+    changeName: 'Cambiar tu nombre',
+    nameHint: 'Tus colegas lo ven en tus respuestas y notas.',
+    language: 'Idioma',
+    followDevice: 'El de este dispositivo',
+    changePassword: 'Cambiar la contraseña',
+    currentPassword: 'Contraseña actual',
+    passwordChanged: 'Contraseña cambiada',
+    signOut: 'Cerrar sesión',
+    signOutTitle: '¿Cerrar sesión con mensajes sin enviar?',
+    unsent_one: 'Hay 1 mensaje sin enviar. Al cerrar sesión se descarta.',
+    unsent_other: 'Hay {{count}} mensajes sin enviar. Al cerrar sesión se descartan.',
+  },
+});

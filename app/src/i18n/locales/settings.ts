@@ -1,3 +1,86 @@
 import { bilingual } from '../bilingual';
 
-export const settings = bilingual({ en: {}, es: {} });
+export const settings = bilingual({
+  en: {
+    title: 'Settings',
+    profile: {
+      title: 'Business profile',
+      country: 'Country code',
+      countryHint: 'Two letters, such as US. Numbers typed without a plus sign are from here.',
+    },
+    reviewLink: {
+      title: 'Review link',
+      why: 'Review invitations lead here. Use the page on which a family writes the review.',
+      hint: 'On Google: open your Business Profile, choose “Ask for reviews” and copy the link.',
+      try: 'Try the link',
+    },
+    staff: {
+      title: 'Staff',
+      team: 'Team',
+      you: '{{name}} (you)',
+      invite: 'Invite a colleague',
+      role: 'Role',
+      roleHint: {
+        admin: 'Everything, including Settings',
+        staff: 'Every conversation, but not Settings',
+      },
+      makeLink: 'Make invitation link',
+      inviteLink: 'Invitation link',
+      resetLink: 'Password reset link',
+      sendLink: 'Send this link to {{who}}. It works once, until {{until}}.',
+      copyLink: 'Copy link',
+      invited: 'Invited',
+      expires: 'Link works until {{until}}',
+      withdraw: 'Withdraw the invitation for {{email}}',
+      make: { admin: 'Make admin', staff: 'Make staff' },
+      makeResetLink: 'Make a password reset link',
+      remove: 'Remove from the team',
+      removeTitle: 'Remove {{name}}?',
+      removeHint:
+        'They are signed out at once and their conversations become unassigned. Their past replies stay.',
+      demoteTitle: 'Give up admin?',
+      demoteHint: 'You will no longer be able to open Settings.',
+    },
+  },
+  es: {
+    title: 'Ajustes',
+    profile: {
+      title: 'Perfil del negocio',
+      country: 'Código de país',
+      countryHint: 'Dos letras, como US. Los números escritos sin el signo más son de este país.',
+    },
+    reviewLink: {
+      title: 'Enlace de reseñas',
+      why: 'Las invitaciones llevan aquí. Usa la página en la que una familia escribe su reseña.',
+      hint: 'En Google: abre tu Perfil de Negocio, elige «Solicitar reseñas» y copia el enlace.',
+      try: 'Probar el enlace',
+    },
+    staff: {
+      title: 'Personal',
+      team: 'Equipo',
+      you: '{{name}} (tú)',
+      invite: 'Invitar a un colega',
+      role: 'Rol',
+      roleHint: {
+        admin: 'Todo, incluidos los ajustes',
+        staff: 'Todas las conversaciones, pero no los ajustes',
+      },
+      makeLink: 'Crear enlace de invitación',
+      inviteLink: 'Enlace de invitación',
+      resetLink: 'Enlace para restablecer la contraseña',
+      sendLink: 'Envía este enlace a {{who}}. Sirve una sola vez y vence: {{until}}',
+      copyLink: 'Copiar enlace',
+      invited: 'Invitaciones',
+      expires: 'El enlace vence: {{until}}',
+      withdraw: 'Retirar la invitación de {{email}}',
+      make: { admin: 'Dar rol de administración', staff: 'Dar rol de personal' },
+      makeResetLink: 'Crear un enlace para restablecer la contraseña',
+      remove: 'Quitar del equipo',
+      removeTitle: '¿Quitar a {{name}}?',
+      removeHint:
+        'Su sesión se cierra al instante y sus conversaciones quedan sin asignar. Sus respuestas se conservan.',
+      demoteTitle: '¿Dejar la administración?',
+      demoteHint: 'Ya no podrás abrir los ajustes.',
+    },
+  },
+});

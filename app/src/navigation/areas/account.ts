@@ -1,5 +1,6 @@
+import { MenuScreen } from '../../screens/account/MenuScreen';
+import { MyAccountScreen } from '../../screens/account/MyAccountScreen';
 import type { Area } from '../area';
-import { UnbuiltScreen } from '../UnbuiltScreen';
 
 declare module '../routes' {
   interface StackRoutes {
@@ -9,7 +10,10 @@ declare module '../routes' {
 
 export const accountArea: Area = {
   screens: {
-    Menu: { component: UnbuiltScreen, path: 'menu' },
-    MyAccount: { component: UnbuiltScreen, path: 'account' },
+    Menu: { component: MenuScreen, path: 'menu' },
+    MyAccount: { component: MyAccountScreen, path: 'account' },
   },
+  menuRows: [
+    { route: 'MyAccount', label: 'account.title', icon: 'account-circle-outline', order: 210 },
+  ],
 };

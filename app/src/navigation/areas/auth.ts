@@ -1,5 +1,8 @@
+import { JoinScreen } from '../../screens/auth/JoinScreen';
+import { NewPasswordScreen } from '../../screens/auth/NewPasswordScreen';
+import { SignInScreen } from '../../screens/auth/SignInScreen';
+import { SignUpScreen } from '../../screens/auth/SignUpScreen';
 import type { Area } from '../area';
-import { UnbuiltScreen } from '../UnbuiltScreen';
 
 declare module '../routes' {
   interface StackRoutes {
@@ -12,9 +15,9 @@ declare module '../routes' {
 
 export const authArea: Area = {
   screens: {
-    SignIn: { component: UnbuiltScreen, path: 'sign-in', access: 'signedOut' },
-    SignUp: { component: UnbuiltScreen, path: 'sign-up', access: 'signedOut' },
-    Join: { component: UnbuiltScreen, path: 'join', access: 'anyone' },
-    Reset: { component: UnbuiltScreen, path: 'reset', access: 'anyone' },
+    SignIn: { component: SignInScreen, path: 'sign-in', access: 'signedOut' },
+    SignUp: { component: SignUpScreen, path: 'sign-up', access: 'signedOut' },
+    Join: { component: JoinScreen, path: 'join', access: 'anyone' },
+    Reset: { component: NewPasswordScreen, path: 'reset', access: 'anyone' },
   },
 };

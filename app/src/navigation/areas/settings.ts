@@ -1,5 +1,4 @@
-import type { Area } from '../area';
-import { UnbuiltScreen } from '../UnbuiltScreen';
+import { lazyScreen, type Area } from '../area';
 
 declare module '../routes' {
   interface StackRoutes {
@@ -12,9 +11,52 @@ declare module '../routes' {
 
 export const settingsArea: Area = {
   screens: {
-    Settings: { component: UnbuiltScreen, path: 'settings', access: 'admin' },
-    BusinessProfile: { component: UnbuiltScreen, path: 'settings/profile', access: 'admin' },
-    ReviewLink: { component: UnbuiltScreen, path: 'settings/review-link', access: 'admin' },
-    Staff: { component: UnbuiltScreen, path: 'settings/staff', access: 'admin' },
+    Settings: {
+      component: lazyScreen(
+        () => import('../../screens/settings/SettingsHomeScreen'),
+        'SettingsHomeScreen',
+      ),
+      path: 'settings',
+      access: 'admin',
+    },
+    BusinessProfile: {
+      component: lazyScreen(
+        () => import('../../screens/settings/BusinessProfileScreen'),
+        'BusinessProfileScreen',
+      ),
+      path: 'settings/profile',
+      access: 'admin',
+    },
+    ReviewLink: {
+      component: lazyScreen(
+        () => import('../../screens/settings/ReviewLinkScreen'),
+        'ReviewLinkScreen',
+      ),
+      path: 'settings/review-link',
+      access: 'admin',
+    },
+    Staff: {
+      component: lazyScreen(() => import('../../screens/settings/StaffScreen'), 'StaffScreen'),
+      path: 'settings/staff',
+      access: 'admin',
+    },
   },
+  menuRows: [{ route: 'Settings', label: 'settings.title', icon: 'cog-outline', order: 220 }],
+  settingsRows: [
+    {
+      route: 'BusinessProfile',
+      label: 'settings.profile.title',
+      icon: 'home-heart',
+      order: 110,
+      value: ({ business }) => business.name,
+    },
+    {
+      route: 'ReviewLink',
+      label: 'settings.reviewLink.title',
+      icon: 'star-outline',
+      order: 130,
+      value: ({ business }) => business.reviewLink && new URL(business.reviewLink).hostname,
+    },
+    { route: 'Staff', label: 'settings.staff.title', icon: 'account-multiple-outline', order: 140 },
+  ],
 };
