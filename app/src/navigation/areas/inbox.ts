@@ -1,8 +1,10 @@
+import { LiveInbox } from '../../components/inbox/LiveInbox';
+import { InboxScreen } from '../../screens/inbox/InboxScreen';
 import type { Area } from '../area';
-import { UnbuiltScreen } from '../UnbuiltScreen';
 
 export const inboxArea: Area = {
   screens: {
-    Inbox: { component: UnbuiltScreen, path: 'inbox/:threadId?' },
+    Inbox: { component: InboxScreen, path: 'inbox/:threadId?' },
   },
+  alwaysMounted: [LiveInbox],
 };
