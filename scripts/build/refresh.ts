@@ -5,6 +5,7 @@ import { glob } from 'tinyglobby';
 import { ROOT, runQuietly, say, secondsSince } from '../support/shell';
 import { fingerprint } from './fingerprint';
 import { targets, type TargetName } from './targets';
+import { IS_DRAFT } from './web';
 
 const STAMPS = join(ROOT, '.cache/built');
 
@@ -24,14 +25,15 @@ async function refreshTarget(name: TargetName): Promise<void> {
     ignore: '**/*.test.*',
     expandDirectories: false,
   });
-  const current = fingerprint(ROOT, sources);
-  if (existsSync(output) && existsSync(stamp) && (await readFile(stamp, 'utf8')) === current)
-    return;
+  const finished = fingerprint(ROOT, sources);
+  const wanted = IS_DRAFT ? `draft ${finished}` : finished;
+  const built = existsSync(output) && existsSync(stamp) && (await readFile(stamp, 'utf8'));
+  if (built === wanted || built === finished) return;
 
   await rm(stamp, { force: true });
   await timed(name, () => target.build(output));
   await mkdir(STAMPS, { recursive: true });
-  await writeFile(stamp, current);
+  await writeFile(stamp, wanted);
 }
 
 /** The driver is native code: absent after the install, and stale after a change of Node.js. */

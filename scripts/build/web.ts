@@ -7,6 +7,11 @@ import { precompress } from './precompress';
 
 const EXPORT = join(ROOT, 'app/dist');
 
+/** Tree shaking keeps Metro from using its cache, so a draft goes without. */
+export const IS_DRAFT = Boolean(process.env.DRAFT);
+const DRAFT_EXPORT =
+  'node scripts/subsetIcons.mjs && EXPO_OFFLINE=1 EXPO_NO_TELEMETRY=1 expo export -p web --no-minify';
+
 async function buildServiceWorker(): Promise<void> {
   const { build } = await import('tsdown');
   await build({
@@ -33,9 +38,10 @@ async function listOfflineFiles(): Promise<string> {
 }
 
 export async function buildWeb(output: string): Promise<void> {
-  await runQuietly(['npm', 'run', 'build:web', '-w', 'app'], { NODE_ENV: 'production' });
+  const command = IS_DRAFT ? ['exec', '-c', DRAFT_EXPORT] : ['run', 'build:web'];
+  await runQuietly(['npm', ...command, '-w', 'app'], { NODE_ENV: 'production' });
   await buildServiceWorker();
-  await precompress(EXPORT);
+  if (!IS_DRAFT) await precompress(EXPORT);
   await rm(output, { recursive: true, force: true });
   await cp(EXPORT, output, { recursive: true });
 }
