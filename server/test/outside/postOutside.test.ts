@@ -50,8 +50,11 @@ describe('the address rules', () => {
 describe('a request to an address that a user gave', () => {
   it('never connects to a private host, however it is named', async () => {
     const server = await listen((_request, response) => response.end());
-    const toLoopback = (_host: string, _options: unknown, done: CallableFunction): void =>
-      done(null, [{ address: '127.0.0.1', family: 4 }]);
+    const toLoopback = (
+      _host: string,
+      _options: unknown,
+      done: (error: null, found: dns.LookupAddress[]) => void,
+    ): void => done(null, [{ address: '127.0.0.1', family: 4 }]);
     const lookup = vi.spyOn(dns, 'lookup').mockImplementation(toLoopback as typeof dns.lookup);
     syncBuiltinESMExports();
     onTestFinished(() => {

@@ -1,6 +1,6 @@
 import type { LineState } from '@home-care-crm/core/lines/lineState';
 import { once } from 'node:events';
-import { connect, type AddressInfo } from 'node:net';
+import { connect, createServer as createPlainServer, type AddressInfo } from 'node:net';
 import { pipeline } from 'node:stream';
 import { createServer } from 'node:tls';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -83,7 +83,7 @@ describe.runIf(hasPrograms('net-smpp'))('the line to an SMSC', () => {
     await smsc.until('bind_transceiver', 3);
     expect(await refused.send('Hello')).toEqual({ outcome: 'later' });
 
-    const hangsUp = createServer().on('connection', socket => socket.destroy());
+    const hangsUp = createPlainServer(socket => socket.destroy());
     await once(hangsUp.listen(0, '127.0.0.1'), 'listening');
     onTestFinished(() => void hangsUp.close());
     const { port } = hangsUp.address() as AddressInfo;
