@@ -1,0 +1,3 @@
+import type { SchemaStep } from '../schemaTools';
+
+export const createNotificationTables: SchemaStep = () => [];

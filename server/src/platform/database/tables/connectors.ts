@@ -1,0 +1,1 @@
+export type ConnectorTables = Record<never, never>;

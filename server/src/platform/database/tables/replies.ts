@@ -1,0 +1,1 @@
+export type ReplyTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SmsTables = Record<never, never>;

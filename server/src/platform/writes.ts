@@ -1,0 +1,113 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql } from 'kysely';
+import type { Context, Tx } from './context';
+import type { Db } from './database/db';
+import type { BusinessRow } from './database/tables/accounts';
+import { notFound } from './errors';
+import { businessRoom } from './realtime/rooms';
+
+/** A commit takes on no more work after this long, so that reads get their turn. */
+const COMMIT_BUDGET_MS = 10;
+
+interface Write {
+  work(tx: Tx): Promise<unknown>;
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+}
+
+interface Commit {
+  db: Db;
+  business: BusinessRow;
+  effects: (() => void)[];
+}
+
+/** A savepoint keeps one write's refusal from undoing the others in its commit. */
+async function runWrite(ctx: Context, commit: Commit, write: Write): Promise<void> {
+  const { db } = commit;
+  const effects: (() => void)[] = [];
+  const tx: Tx = {
+    ctx,
+    db,
+    businessId: commit.business.id,
+    business: { ...commit.business },
+    now: ctx.clock.now(),
+    afterCommit: effect => effects.push(effect),
+    emit(name, payload) {
+      const sequenced = { ...payload, seq: ++tx.business.eventSeq };
+      effects.push(() => ctx.io.to(businessRoom(tx.businessId)).emit(name, sequenced));
+    },
+  };
+  await sql`savepoint write`.execute(db);
+  try {
+    const result = await write.work(tx);
+    commit.business = tx.business;
+    commit.effects.push(...effects, () => write.resolve(result));
+  } catch (error) {
+    await sql`rollback to savepoint write`.execute(db);
+    commit.effects.push(() => write.reject(error));
+  }
+  await sql`release savepoint write`.execute(db);
+}
+
+async function commitWaiting(ctx: Context, businessId: string, waiting: Write[]): Promise<void> {
+  const taken: Write[] = [];
+  const effects: (() => void)[] = [];
+  try {
+    await ctx.db.transaction().execute(async db => {
+      const business = await db
+        .selectFrom('businesses')
+        .selectAll()
+        .where('id', '=', businessId)
+        .$if(ctx.engine.locksRows, query => query.forUpdate())
+        .executeTakeFirstOrThrow(notFound);
+      const commit: Commit = { db, business, effects };
+      const deadline = performance.now() + COMMIT_BUDGET_MS;
+      for (let write; performance.now() < deadline && (write = waiting.shift());) {
+        taken.push(write);
+        await runWrite(ctx, commit, write);
+      }
+      const { eventSeq } = commit.business;
+      if (eventSeq === business.eventSeq) return;
+      await db.updateTable('businesses').set({ eventSeq }).where('id', '=', businessId).execute();
+    });
+  } catch (error) {
+    for (const write of taken.length > 0 ? taken : waiting.splice(0)) write.reject(error);
+    return;
+  }
+  for (const effect of effects) {
+    try {
+      effect();
+    } catch (err) {
+      ctx.log.error({ err }, 'An action after a commit failed');
+    }
+  }
+}
+
+/** `Context.write`. A business's writes that arrive together share one commit. */
+export function createWriter(contextOf: () => Context): Context['write'] {
+  const lanes = new Map<string, Write[]>();
+
+  async function drain(businessId: string, waiting: Write[]): Promise<void> {
+    while (waiting.length > 0) {
+      await nextTurn();
+      await commitWaiting(contextOf(), businessId, waiting);
+    }
+    lanes.delete(businessId);
+  }
+
+  return (businessId, work) =>
+    new Promise((resolve, reject) => {
+      const write: Write = { work, resolve, reject };
+      const lane = lanes.get(businessId);
+      if (lane) return void lane.push(write);
+      const waiting = [write];
+      lanes.set(businessId, waiting);
+      void drain(businessId, waiting);
+    });
+}
+
+export async function changeBusiness(tx: Tx, change: Partial<BusinessRow>): Promise<void> {
+  if (Object.keys(change).length === 0) return;
+  await tx.db.updateTable('businesses').set(change).where('id', '=', tx.businessId).execute();
+  Object.assign(tx.business, change);
+}
