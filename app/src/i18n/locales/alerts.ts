@@ -1,3 +1,137 @@
 import { bilingual } from '../bilingual';
 
-export const alerts = bilingual({ en: {}, es: {} });
+export const alerts = bilingual({
+  en: {
+    title: 'Alerts',
+    agencyTitle: 'Notification preferences',
+    turnOn: 'Turn on',
+    openSettings: 'Open settings',
+    howToFix: 'How to fix',
+    followAgency: "Use the agency's choices",
+    sendTest: 'Send me a test',
+    testSent_one: 'A test is on its way.',
+    testSent_other: 'A test is on its way to {{count}} devices.',
+    testRefused: 'The test reached {{accepted}} of {{devices}}. Try again in a minute.',
+    testNoDevice: 'None of your devices has alerts turned on.',
+    messages: 'New messages',
+    scope: {
+      mine_and_unassigned: 'Own and unassigned conversations',
+      mine: 'Only own conversations',
+      all: 'Every conversation',
+      none: 'No message alerts',
+    },
+    switch: {
+      missedCall: 'Missed calls',
+      ringingCall: 'Ringing calls',
+      mention: 'Mentions in notes',
+      failedReply: 'Replies that fail',
+    },
+    defaults: "The agency's choices",
+    defaultsHint: 'They apply to everyone who has not chosen their own in My account.',
+    reach: 'Who gets alerts',
+    reachHint: 'Each person turns alerts on for their own phone or computer.',
+    devices_one: '1 device',
+    devices_other: '{{count}} devices',
+    noDevice: 'No device',
+    nobodyAlerted: 'Nobody would be alerted to a message from someone new.',
+    setUpMine: 'Set up mine',
+    standing: {
+      checking: 'Checking this device',
+      on: 'This device gets alerts',
+      notAsked: 'Alerts are off here',
+      denied: 'Notifications are blocked',
+      deniedInBrowser: 'Notifications are blocked',
+      needsHomeScreen: 'No alerts here yet',
+      needsHttps: 'No alerts here yet',
+      needsDistributor: 'No alerts here yet',
+      needsAppleKey: 'No alerts here yet',
+      unsupported: 'No alerts in this browser',
+      failed: 'Alerts could not be set up',
+    },
+    steps: {
+      checking: 'This takes a moment.',
+      on: 'An alert never shows a name, a number or what was said.',
+      notAsked: 'Turn them on to hear about messages and calls while the app is closed.',
+      denied: "Allow notifications for this app in the phone's settings.",
+      deniedInBrowser:
+        '1. Click the icon at the left of the web address.\n2. Set Notifications to Allow.\n3. Reload this page.',
+      needsHomeScreen:
+        '1. Tap Share in Safari.\n2. Choose Add to Home Screen.\n3. Open the app from its new icon and turn alerts on.',
+      needsHttps:
+        'Browsers give alerts only to addresses that start with https. Ask whoever runs your server for one.',
+      needsDistributor:
+        '1. Install a UnifiedPush app, such as ntfy, and open it once.\n2. Come back here and turn alerts on.',
+      needsAppleKey:
+        'Whoever runs your server must add its Apple push key. Until then, open the app in Safari and add it to the Home Screen.',
+      unsupported: 'Use a recent Chrome, Edge, Firefox or Safari, outside a private window.',
+      failed: "This device's push service did not answer, or the server cannot use its address.",
+    },
+  },
+  es: {
+    title: 'Alertas',
+    agencyTitle: 'Preferencias de alertas',
+    turnOn: 'Activar',
+    openSettings: 'Abrir ajustes',
+    howToFix: 'Ver cómo',
+    followAgency: 'Usar las de la agencia',
+    sendTest: 'Enviarme una prueba',
+    testSent_one: 'La prueba va en camino.',
+    testSent_other: 'La prueba va en camino a {{count}} dispositivos.',
+    testRefused: 'La prueba llegó a {{accepted}} de {{devices}}. Reinténtalo en un minuto.',
+    testNoDevice: 'Ninguno de tus dispositivos tiene las alertas activadas.',
+    messages: 'Mensajes nuevos',
+    scope: {
+      mine_and_unassigned: 'Conversaciones propias y sin asignar',
+      mine: 'Solo conversaciones propias',
+      all: 'Todas las conversaciones',
+      none: 'Sin alertas de mensajes',
+    },
+    switch: {
+      missedCall: 'Llamadas perdidas',
+      ringingCall: 'Llamadas entrantes',
+      mention: 'Menciones en notas',
+      failedReply: 'Respuestas que fallan',
+    },
+    defaults: 'Opciones de la agencia',
+    defaultsHint: 'Valen para quien no haya elegido las suyas en Mi cuenta.',
+    reach: 'Quién recibe alertas',
+    reachHint: 'Cada persona activa las alertas en su teléfono o computadora.',
+    devices_one: '1 dispositivo',
+    devices_other: '{{count}} dispositivos',
+    noDevice: 'Ninguno',
+    nobodyAlerted: 'Nadie recibiría una alerta si escribe alguien nuevo.',
+    setUpMine: 'Activar las mías',
+    standing: {
+      checking: 'Comprobando este dispositivo',
+      on: 'Este dispositivo recibe alertas',
+      notAsked: 'Alertas desactivadas',
+      denied: 'Notificaciones bloqueadas',
+      deniedInBrowser: 'Notificaciones bloqueadas',
+      needsHomeScreen: 'Aún sin alertas aquí',
+      needsHttps: 'Aún sin alertas aquí',
+      needsDistributor: 'Aún sin alertas aquí',
+      needsAppleKey: 'Aún sin alertas aquí',
+      unsupported: 'Sin alertas en este navegador',
+      failed: 'No se activaron las alertas',
+    },
+    steps: {
+      checking: 'Tarda un momento.',
+      on: 'Una alerta nunca muestra nombres, números ni lo que se dijo.',
+      notAsked: 'Actívalas para enterarte de mensajes y llamadas con la app cerrada.',
+      denied: 'Permite las notificaciones de esta app en los ajustes del teléfono.',
+      deniedInBrowser:
+        '1. Haz clic en el icono a la izquierda de la dirección web.\n2. En Notificaciones, elige Permitir.\n3. Recarga esta página.',
+      needsHomeScreen:
+        '1. Toca Compartir en Safari.\n2. Elige Agregar a Inicio.\n3. Abre la app desde su nuevo icono y activa las alertas.',
+      needsHttps:
+        'Los navegadores solo dan alertas a direcciones que empiezan por https. Pide una a quien administra tu servidor.',
+      needsDistributor:
+        '1. Instala una app de UnifiedPush, como ntfy, y ábrela una vez.\n2. Vuelve aquí y activa las alertas.',
+      needsAppleKey:
+        'Quien administra tu servidor debe añadir su clave push de Apple. Mientras tanto, abre la app en Safari y agrégala a Inicio.',
+      unsupported: 'Usa un Chrome, Edge, Firefox o Safari reciente, fuera de una ventana privada.',
+      failed:
+        'El servicio push de este dispositivo no respondió, o el servidor no puede usar su dirección.',
+    },
+  },
+});

@@ -1,5 +1,5 @@
-import type { Area } from '../area';
-import { UnbuiltScreen } from '../UnbuiltScreen';
+import { AlertReceiver } from '../../components/alerts/AlertReceiver';
+import { lazyScreen, type Area } from '../area';
 
 declare module '../routes' {
   interface StackRoutes {
@@ -9,6 +9,17 @@ declare module '../routes' {
 
 export const alertsArea: Area = {
   screens: {
-    AlertSettings: { component: UnbuiltScreen, path: 'settings/alerts', access: 'admin' },
+    AlertSettings: {
+      component: lazyScreen(
+        () => import('../../screens/alerts/AlertSettingsScreen'),
+        'AlertSettingsScreen',
+      ),
+      path: 'settings/alerts',
+      access: 'admin',
+    },
   },
+  settingsRows: [
+    { route: 'AlertSettings', label: 'alerts.agencyTitle', icon: 'bell-outline', order: 230 },
+  ],
+  alwaysMounted: [AlertReceiver],
 };

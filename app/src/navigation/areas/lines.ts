@@ -1,5 +1,5 @@
-import type { Area } from '../area';
-import { UnbuiltScreen } from '../UnbuiltScreen';
+import { formatPhone } from '@home-care-crm/core/contacts/phone';
+import { lazyScreen, type Area } from '../area';
 
 declare module '../routes' {
   interface StackRoutes {
@@ -9,6 +9,23 @@ declare module '../routes' {
 
 export const linesArea: Area = {
   screens: {
-    BusinessNumber: { component: UnbuiltScreen, path: 'settings/number', access: 'admin' },
+    BusinessNumber: {
+      component: lazyScreen(
+        () => import('../../screens/numbers/BusinessNumberScreen'),
+        'BusinessNumberScreen',
+      ),
+      path: 'settings/number',
+      access: 'admin',
+    },
   },
+  settingsRows: [
+    {
+      route: 'BusinessNumber',
+      label: 'lines.title',
+      icon: 'phone-outline',
+      order: 120,
+      value: ({ business: { businessNumber, country } }) =>
+        businessNumber && formatPhone(businessNumber, country),
+    },
+  ],
 };
