@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useBannerDismissal } from '../../hooks/alerts/useBannerDismissal';
 import { useDeviceAlerts } from '../../hooks/alerts/useDeviceAlerts';
 import { AppText } from '../common/AppText';
@@ -17,7 +16,7 @@ export function NotificationsBanner(): ReactElement | null {
 
   const summary = t(`alerts.standing.${standing}`);
   return (
-    <View className="px-4 pb-2">
+    <>
       <Notice
         tone={standing === 'notAsked' ? 'tint' : 'warning'}
         icon="bell-off-outline"
@@ -28,6 +27,6 @@ export function NotificationsBanner(): ReactElement | null {
       <Sheet padded visible={showsSteps} title={summary} onClose={() => setShowsSteps(false)}>
         <AppText>{t(`alerts.steps.${standing}`)}</AppText>
       </Sheet>
-    </View>
+    </>
   );
 }
