@@ -48,7 +48,8 @@ export async function enter<Route extends keyof EntryInputs>(
 async function cleanUp(reason: SignOutReason): Promise<void> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const patience = new Promise(resolve => (timer = setTimeout(resolve, CLEAN_UP_PATIENCE_MS)));
-  await Promise.race([Promise.allSettled(signOutListeners.notify(reason)), patience]);
+  const cleanUps = signOutListeners.notify(reason).map(result => Promise.resolve(result));
+  await Promise.race([Promise.allSettled(cleanUps), patience]);
   clearTimeout(timer);
 }
 
