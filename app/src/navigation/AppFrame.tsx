@@ -9,7 +9,7 @@ import { useDeviceState } from '../hooks/useDeviceState';
 import { useLayout } from '../hooks/useLayout';
 import { useOnline } from '../hooks/useOnline';
 import { Rail } from './Rail';
-import { isTab, type TabName } from './tabs';
+import { tabBeneath } from './tabs';
 
 const BANNERS = {
   offline: { ground: 'bg-warning-soft', color: 'warning', icon: 'cloud-off-outline' },
@@ -29,12 +29,6 @@ function StatusBanner({ kind, top }: { kind: keyof typeof BANNERS; top: number }
       </View>
     </View>
   );
-}
-
-function tabBeneath({ routes }: NavigationState): TabName {
-  const tabs = routes[0]?.state;
-  const name = tabs?.routes[tabs.index ?? tabs.routes.length - 1]?.name;
-  return name && isTab(name) ? name : 'Inbox';
 }
 
 interface AppFrameProps {

@@ -1,3 +1,4 @@
+import type { NavigationState } from '@react-navigation/native';
 import type { IconName } from '../components/common/Icon';
 import type { TabRoutes } from './routes';
 
@@ -14,3 +15,10 @@ export const TAB_ICONS: Record<TabName, { idle: IconName; selected: IconName }> 
 export const TAB_NAMES = Object.keys(TAB_ICONS) as TabName[];
 
 export const isTab = (name: string): name is TabName => name in TAB_ICONS;
+
+/** The tab over which the stack's other screens lie. */
+export function tabBeneath({ routes }: NavigationState): TabName {
+  const tabs = routes[0]?.state;
+  const name = tabs?.routes[tabs.index ?? tabs.routes.length - 1]?.name;
+  return name && isTab(name) ? name : 'Inbox';
+}

@@ -1,5 +1,5 @@
 import type { Phrase } from '../common/language';
-import type { Channel } from './channels';
+import { CHANNEL_TRAITS, type Channel } from './channels';
 import { FAILURE_REASONS } from './failures';
 
 export const REPLY_BLOCKS = {
@@ -37,4 +37,25 @@ export interface ReplyTarget {
   url: string | null;
   carriesFiles: boolean;
   block: ReplyBlock | null;
+}
+
+export type WantedTarget = Pick<ReplyTarget, 'channel'> & Partial<ReplyTarget>;
+
+/**
+ * The wanted target if it still exists, else another on its channel, else the default. Words that
+ * were meant for one person never fall back to a public review.
+ */
+export function pickTarget(
+  targets: ReplyTarget[],
+  wanted: WantedTarget | null,
+): ReplyTarget | undefined {
+  if (!wanted) return targets[0];
+  const onChannel = targets.filter(({ channel }) => channel === wanted.channel);
+  return (
+    onChannel.find(
+      own => own.identityId === wanted.identityId && own.replyToId === (wanted.replyToId ?? null),
+    ) ??
+    onChannel[0] ??
+    targets.find(({ channel }) => !CHANNEL_TRAITS[channel].isPublic)
+  );
 }

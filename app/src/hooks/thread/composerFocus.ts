@@ -1,8 +1,11 @@
+import type { WantedTarget } from '@home-care-crm/core/conversations/replyTargets';
 import { createListeners } from '../../services/listeners';
 
-export const composerFocusListeners = createListeners<[]>();
+export type Destination = WantedTarget | 'note';
 
-/** Puts the cursor in the open thread's composer. */
-export function focusComposer(): void {
-  composerFocusListeners.notify();
+export const composeListeners = createListeners<[to?: Destination]>();
+
+/** Puts the cursor in the composer that is in view, and may say where it should send. */
+export function focusComposer(to?: Destination): void {
+  composeListeners.notify(to);
 }

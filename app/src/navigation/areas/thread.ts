@@ -1,6 +1,7 @@
+import { LiveThreads } from '../../components/thread/LiveThreads';
+import { ThreadScreen } from '../../screens/thread/ThreadScreen';
 import type { Area } from '../area';
 import type { ThreadParams } from '../routes';
-import { UnbuiltScreen } from '../UnbuiltScreen';
 
 declare module '../routes' {
   interface StackRoutes {
@@ -10,6 +11,7 @@ declare module '../routes' {
 
 export const threadArea: Area = {
   screens: {
-    Thread: { component: UnbuiltScreen, path: 'threads/:threadId' },
+    Thread: { component: ThreadScreen, path: 'threads/:threadId' },
   },
+  alwaysMounted: [LiveThreads],
 };

@@ -1,13 +1,15 @@
 import type { BusinessEvents } from '@home-care-crm/core/common/events';
+import type { PresenceReport, ThreadPresence } from '@home-care-crm/core/conversations/presence';
 import { createListeners } from '../listeners';
 
 /** An area adds its own events to these two with `declare module`. */
 export interface ServerEvents extends BusinessEvents {
-  heartbeat: { seq: number };
+  'thread:presence': ThreadPresence;
 }
 
 export interface ClientEvents {
   'thread:read': { threadId: string };
+  'thread:presence': PresenceReport;
 }
 
 export const eventListeners = createListeners<[name: string, payload: unknown]>();

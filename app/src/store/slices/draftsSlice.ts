@@ -2,7 +2,11 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Draft } from '../../types/draft';
 import { signedOut } from './sessionSlice';
 
-/** By thread. */
+/** A thread's note is kept apart from its reply, so that it can never be sent by mistake. */
+export const draftIdOf = (threadId: string, isNote: boolean): string =>
+  isNote ? `${threadId}:note` : threadId;
+
+/** By `draftIdOf`. */
 const initialState: Record<string, Draft> = {};
 
 export const draftsSlice = createSlice({

@@ -1,0 +1,85 @@
+import type { IsoTime } from '@home-care-crm/core/common/types';
+import type { Contact } from '@home-care-crm/core/contacts/types';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ComposerState } from '../../../hooks/thread/useComposer';
+import { useLayout } from '../../../hooks/useLayout';
+import { Button } from '../../common/Button';
+import { IconButton } from '../../common/IconButton';
+import { SnoozeSheet } from '../../inbox/SnoozeSheet';
+import { DestinationPicker } from './DestinationPicker';
+import { SavedRepliesSheet } from './SavedRepliesSheet';
+
+interface ToolRowProps {
+  contact: Contact;
+  composer: ComposerState;
+  attachButton: ReactNode;
+  counter: ReactNode;
+  onInsert: (text: string) => void;
+  onSend: (sendAt?: IsoTime) => void;
+}
+
+export function ToolRow({
+  contact,
+  composer,
+  attachButton,
+  counter,
+  onInsert,
+  onSend,
+}: ToolRowProps): ReactElement {
+  const { isNote, isOpen, canSend, draft } = composer;
+  const { t } = useTranslation();
+  const { isDesk } = useLayout();
+  const [sheet, setSheet] = useState<'saved' | 'later' | null>(null);
+  const close = (): void => setSheet(null);
+  const send = {
+    label: t(isNote ? 'thread.addNote' : 'thread.send'),
+    icon: isNote ? 'check' : 'send',
+    disabled: !canSend,
+    onPress: () => onSend(),
+  } as const;
+
+  return (
+    <View className="flex-row items-center pb-1.5 pl-2 pr-1.5">
+      <DestinationPicker composer={composer} />
+      {attachButton}
+      {isNote ? (
+        <IconButton
+          variant="bare"
+          icon="at"
+          label={t('thread.mentionSomeone')}
+          onPress={() => onInsert('@')}
+        />
+      ) : (
+        <>
+          <IconButton
+            variant="bare"
+            icon="lightning-bolt-outline"
+            label={t('thread.saved.title')}
+            disabled={!isOpen}
+            onPress={() => setSheet('saved')}
+          />
+          <IconButton
+            variant="bare"
+            icon="clock-outline"
+            label={t('thread.later.title')}
+            disabled={!canSend}
+            onPress={() => setSheet('later')}
+          />
+        </>
+      )}
+      <View className="flex-1 items-end pr-2">{counter}</View>
+      {isDesk ? <Button size="medium" {...send} /> : <IconButton variant="gradient" {...send} />}
+      {sheet === 'saved' && (
+        <SavedRepliesSheet
+          contact={contact}
+          written={draft.body}
+          onInsert={onInsert}
+          onClose={close}
+        />
+      )}
+      {sheet === 'later' && <SnoozeSheet onSnooze={onSend} onClose={close} />}
+    </View>
+  );
+}
