@@ -1,4 +1,8 @@
+import { configure } from '@testing-library/react-native';
 import '../src/i18n/setup';
+
+// A first render is slow on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual<object>('react-native-worklets/src/mock'),

@@ -35,7 +35,7 @@ export function Avatar({ name, size = 44, tone, badge }: AvatarProps): ReactElem
           weight="semibold"
           color={ink}
           allowFontScaling={false}
-          style={{ fontSize: Math.round(size * 0.36), lineHeight: size }}
+          style={{ fontSize: Math.round(size * 0.35), lineHeight: size }}
         >
           {initials}
         </AppText>
@@ -43,7 +43,7 @@ export function Avatar({ name, size = 44, tone, badge }: AvatarProps): ReactElem
         <Icon name="account" size={Math.round(size / 2)} color={ink} />
       )}
       {badge && (
-        <View className="absolute -bottom-1 -right-1.5 h-[22px] w-[22px] items-center justify-center rounded-full border border-line bg-white">
+        <View className="absolute -bottom-1.5 -right-1.5 h-[22px] w-[22px] items-center justify-center rounded-full border border-line bg-white">
           <Icon name={badge.name} size={14} color={badge.color} />
         </View>
       )}

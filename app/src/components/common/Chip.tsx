@@ -33,7 +33,7 @@ export function Chip({
       {...touchable}
     >
       <View
-        className={`min-h-8 flex-row items-center justify-center gap-1.5 rounded-full border px-[11px] ${face}`}
+        className={`min-h-8 flex-row items-center justify-center gap-1.5 rounded-full border px-2.5 ${face}`}
       >
         {icon && <Icon name={icon} size={16} color={ink} />}
         <AppText variant={selected ? 'label' : 'small'} color={ink}>

@@ -10,6 +10,8 @@ const VARIANTS = {
   tint: { face: 'rounded-full bg-tint-soft', ink: 'tint' },
   gradient: { face: 'rounded-full', ink: 'white' },
   bare: { face: 'rounded-full hover:bg-fill', ink: 'secondary' },
+  /** With no ground even under the mouse, for a bar that is slimmer than its targets. */
+  glyph: { face: 'rounded-full web:hover:!opacity-60', ink: 'secondary' },
   square: { face: 'rounded-xl bg-white hover:bg-fill', ink: 'secondary' },
   accent: { face: 'rounded-xl bg-accent hover:bg-tint', ink: 'white' },
 } as const;
@@ -42,6 +44,8 @@ export function IconButton({
       aria-label={label}
       className={`h-11 w-11 items-center justify-center ${face.face} ${className}`}
       style={isSquare ? SHADOWS.card : undefined}
+      // Under a mouse, the browser shows the label as a tooltip.
+      onHoverIn={({ currentTarget }) => Object.assign(currentTarget, { title: label })}
       {...touchable}
     >
       {variant === 'gradient' && !disabled && (

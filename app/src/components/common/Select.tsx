@@ -1,7 +1,7 @@
-import { wordsOf } from '@home-care-crm/core/common/words';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { matchesWords } from '../../utils/matchesWords';
 import { AppText } from './AppText';
 import { fieldBox, FieldFrame, type FieldWords } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
@@ -26,11 +26,6 @@ interface Choosing<Value> {
   onChange: (value: Value) => void;
 }
 
-function matches({ label, hint = '' }: Choice<unknown>, typed: string): boolean {
-  const words = wordsOf(`${label} ${hint}`);
-  return wordsOf(typed).every(start => words.some(word => word.startsWith(start)));
-}
-
 /** Chooses one of several, and closes. A long list gets a search field. */
 export function SelectSheet<Value>({
   choices,
@@ -40,7 +35,9 @@ export function SelectSheet<Value>({
 }: Choosing<Value> & Pick<SheetProps, 'visible' | 'title' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const found = sheet.visible ? choices.filter(choice => matches(choice, typed)) : [];
+  const found = sheet.visible
+    ? choices.filter(({ label, hint = '' }) => matchesWords(`${label} ${hint}`, typed))
+    : [];
   const close = (): void => {
     setTyped('');
     sheet.onClose();

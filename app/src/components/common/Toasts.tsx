@@ -40,10 +40,14 @@ export function toastError(error: unknown): void {
   toast(problemOf(error).message, { tone: 'danger' });
 }
 
-function runAction(action: Note['action']): void {
-  if (!action) return;
+function dismiss(): void {
   showing = null;
   Toast.hide();
+}
+
+function runAction(action: Note['action']): void {
+  if (!action) return;
+  dismiss();
   action.onPress();
 }
 
@@ -59,7 +63,7 @@ function NoteBar({ text, tone, action }: Note): ReactElement {
       style={SHADOWS.floating}
     >
       <Icon name={LOOKS[tone].icon} color="white" />
-      <AppText variant="label" color="white" className="shrink py-3 pr-2">
+      <AppText variant="label" color="white" className="shrink py-3 pr-2" onPress={dismiss}>
         {text}
       </AppText>
       {action && (

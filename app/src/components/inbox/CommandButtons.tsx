@@ -20,14 +20,14 @@ export function CommandButtons({ threads, wanted, run }: CommandButtonsProps): R
         .map(command => (
           <IconButton
             key={command}
-            variant="bare"
+            variant="glyph"
             icon={COMMAND_ICONS[command]}
             label={t(`inbox.action.${command}`)}
             onPress={() => run(command, threads)}
           />
         ))}
       <IconButton
-        variant="bare"
+        variant="glyph"
         icon="dots-horizontal"
         label={t('common.more')}
         onPress={() => run('menu', threads)}

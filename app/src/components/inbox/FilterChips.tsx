@@ -25,7 +25,7 @@ export function FilterChips({ view, onChange }: FilterChipsProps): ReactElement 
   );
 
   return (
-    <ChipRow>
+    <ChipRow wrap={isNarrowed(view)}>
       {status !== 'open' && removable(t(`inbox.folder.${status}`), { status: 'open' })}
       {channel && removable(t(`common.channel.${channel}`), { channel: undefined })}
       {type && removable(t(`common.contactType.${type}`), { type: undefined })}

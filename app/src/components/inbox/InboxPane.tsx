@@ -5,6 +5,7 @@ import { Platform, View, type FlatList, type TextInput } from 'react-native';
 import { isNarrowed, useInboxRequest } from '../../hooks/inbox/useInboxRequest';
 import { useLayout } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
+import { useOnline } from '../../hooks/useOnline';
 import { NotificationsBanner } from '../alerts/NotificationsBanner';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -29,6 +30,7 @@ export function InboxPane({ openId }: { openId: string | undefined }): ReactElem
   const { t } = useTranslation();
   const hasKeys = useLayout().isDesk && Platform.OS === 'web';
   const now = useNow();
+  const online = useOnline();
   const choices = useInboxRequest();
   const { view, setView, request } = choices;
   const work = useInboxWork(request, openId);
@@ -89,7 +91,7 @@ export function InboxPane({ openId }: { openId: string | undefined }): ReactElem
         {!selecting && !search && <FilterChips view={view} onChange={setView} />}
         {!selecting && search !== undefined && (
           <AppText variant="small" color="secondary" className="px-1">
-            {t('inbox.searchingAll')}
+            {t(online ? 'inbox.searchingAll' : 'inbox.searchingDevice')}
           </AppText>
         )}
       </View>

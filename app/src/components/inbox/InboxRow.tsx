@@ -97,10 +97,11 @@ export const InboxRow = memo(function InboxRow({
             >
               <CheckMark checked={false} />
             </Touchable>
-            <View
-              className="absolute bottom-1 right-1 flex-row rounded-full border border-line bg-white"
-              style={SHADOWS.card}
-            >
+            <View className="absolute -top-1 right-1 flex-row">
+              <View
+                className="absolute inset-x-0 inset-y-2 rounded-full border border-line bg-white"
+                style={SHADOWS.card}
+              />
               <CommandButtons threads={[thread]} wanted={ON_HOVER} run={run} />
             </View>
           </>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Selection } from '../../hooks/inbox/useSelection';
 import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { CommandButtons } from './CommandButtons';
 import type { RunCommand } from './commands';
@@ -28,10 +29,10 @@ export function SelectionBar({
       <AppText variant="label" aria-live="polite" numberOfLines={1} className="flex-1">
         {t('inbox.selection.count', { count: threads.length })}
       </AppText>
-      <IconButton
-        variant="bare"
-        icon="checkbox-multiple-marked-circle-outline"
+      <Button
+        variant="link"
         label={t('inbox.selection.all')}
+        className="px-1"
         onPress={selection.selectAll}
       />
       <CommandButtons threads={threads} wanted={['close', 'reopen', 'assign']} run={run} />

@@ -1,7 +1,6 @@
 import type { Page } from '@home-care-crm/core/common/types';
 import type { Thread } from '@home-care-crm/core/conversations/thread';
 import {
-  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
@@ -10,6 +9,7 @@ import { useMemo } from 'react';
 import { api } from '../../services/api/client';
 import { listKey, type InboxRequest } from '../../services/inbox/inboxCache';
 import { rowsOf, toInboxPage, type InboxPage } from '../../services/inbox/inboxPages';
+import { searchCachedRows } from '../../services/inbox/searchCache';
 import { KEEP_OFFLINE } from '../../services/query/offlineCache';
 import { useOnline } from '../useOnline';
 
@@ -35,7 +35,11 @@ export function useInboxList(request: InboxRequest): InboxList {
     },
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
-    placeholderData: 'q' in request && online ? keepPreviousData : undefined,
+    // Results stay while the next ones load, so typing does not make the list flash.
+    placeholderData: previous => {
+      if (!('q' in request)) return undefined;
+      return online ? previous : searchCachedRows(request.q);
+    },
     ...cachingOf(request),
   });
   const pages = query.data?.pages;

@@ -6,6 +6,7 @@ export const inbox = bilingual({
     conversations: 'Conversations',
     search: 'Search people and messages',
     searchingAll: 'Results from open and closed conversations',
+    searchingDevice: 'Offline: names and numbers on this device',
     filter: { all: 'All', 'needs-reply': 'Needs reply', unread: 'Unread', mine: 'Mine' },
     folder: { open: 'Open', snoozed: 'Snoozed', closed: 'Closed' },
     filters: {
@@ -128,6 +129,7 @@ export const inbox = bilingual({
     conversations: 'Conversaciones',
     search: 'Buscar personas y mensajes',
     searchingAll: 'Resultados de conversaciones abiertas y cerradas',
+    searchingDevice: 'Sin conexión: solo nombres y números guardados',
     filter: { all: 'Todas', 'needs-reply': 'Por responder', unread: 'Sin leer', mine: 'Mías' },
     folder: { open: 'Abiertas', snoozed: 'Pospuestas', closed: 'Cerradas' },
     filters: {
@@ -204,7 +206,7 @@ export const inbox = bilingual({
     selection: {
       count_one: '1 seleccionada',
       count_other: '{{count}} seleccionadas',
-      all: 'Seleccionar todas',
+      all: 'Todas',
       clear: 'Quitar la selección',
       most: 'Puedes seleccionar hasta {{count}} a la vez.',
     },
