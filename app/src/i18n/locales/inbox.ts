@@ -73,12 +73,6 @@ export const inbox = bilingual({
     snooze: {
       title: 'Snooze until',
       hint: 'It comes back sooner if they write.',
-      hour: 'In an hour',
-      later: 'In three hours',
-      tomorrow: 'Tomorrow morning',
-      nextWeek: 'Next week',
-      pick: 'Another time',
-      past: 'Choose a time in the future.',
     },
     selection: {
       count_one: '1 selected',
@@ -196,12 +190,6 @@ export const inbox = bilingual({
     snooze: {
       title: 'Posponer hasta',
       hint: 'Vuelve antes si la persona escribe.',
-      hour: 'En una hora',
-      later: 'En tres horas',
-      tomorrow: 'Mañana temprano',
-      nextWeek: 'La próxima semana',
-      pick: 'Otro momento',
-      past: 'Elige un momento futuro.',
     },
     selection: {
       count_one: '1 seleccionada',
