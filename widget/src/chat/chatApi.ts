@@ -63,7 +63,7 @@ export function createChatApi(origin: string, agency: string): ChatApi {
     throw new Refusal(response.status, error.message, error.fields);
   }
   const json = async <Answer>(...call: Parameters<typeof request>): Promise<Answer> =>
-    (await request(...call)).json();
+    (await (await request(...call)).json()) as Answer;
 
   return {
     site: () => json('site'),

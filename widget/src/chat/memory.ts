@@ -21,7 +21,8 @@ export function createMemory(agency: string): Memory {
   return {
     get(key) {
       try {
-        return JSON.parse(fallback.get(key) ?? localStorage.getItem(nameOf(key)) ?? 'null');
+        const stored = fallback.get(key) ?? localStorage.getItem(nameOf(key));
+        return stored === null ? null : (JSON.parse(stored) as Remembered[typeof key]);
       } catch {
         return null;
       }
