@@ -1,0 +1,50 @@
+import { parse } from 'csv-parse/sync';
+import type { Options } from 'csv-parse';
+import { columnKey } from './cells';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const OPENING_CHARACTERS = 32 * 1024;
+const OPENING_ROWS = 30;
+
+export type KnowsColumn = (key: string) => boolean;
+
+export interface HeaderPlace {
+  separator: string;
+  /** From 1. */
+  row: number;
+  known: number;
+  filled: number;
+}
+
+export const csvOptions = (separator: string): Options => ({
+  delimiter: separator,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+});
+
+function placesWith(opening: string, separator: string, knows: KnowsColumn): HeaderPlace[] {
+  const options = { ...csvOptions(separator), to: OPENING_ROWS, skip_records_with_error: true };
+  return parse(opening, options).map((cells, index) => {
+    const keys = cells.map(columnKey).filter(Boolean);
+    const known = new Set(keys.filter(knows)).size;
+    return { separator, row: index + 1, known, filled: keys.length };
+  });
+}
+
+/**
+ * The header is the row, under whichever separator, that names most known columns. That passes
+ * over titles and export details. With no known name it is the first row that is about as wide
+ * as any.
+ */
+export function findHeader(text: string, knows: KnowsColumn): HeaderPlace | undefined {
+  const opening = text.slice(0, OPENING_CHARACTERS);
+  const places = SEPARATORS.flatMap(separator => placesWith(opening, separator, knows));
+  const [best] = places.toSorted((a, b) => b.known - a.known || b.filled - a.filled);
+  if (!best?.filled) return undefined;
+  return places.find(
+    ({ separator, known, filled }) =>
+      separator === best.separator && known === best.known && filled > best.filled / 2,
+  );
+}
