@@ -15,6 +15,7 @@ export const pushAddressSchema = object({
   /** A Web Push endpoint, or an iPhone's device token. */
   pushToken: textField(2000)
     .required()
+    .matches(/^[!-~]+$/)
     .when('service', { is: 'apns', then: schema => schema.matches(/^[\da-f]{64,400}$/i) }),
   p256dh: key(87),
   auth: key(22),

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { number, object, string } from 'yup';
+import { SetupError } from '../../platform/errors';
 
 const optionsSchema = object({
   systemType: string().default(''),
@@ -33,7 +34,9 @@ export interface CarrierAccount {
 export function readCarrierAccount(smppUrl: string): CarrierAccount {
   const url = URL.parse(smppUrl);
   if (!url?.hostname || !url.username || !['smpp:', 'smpps:'].includes(url.protocol)) {
-    throw new Error('SMPP_URL must look like smpp://user:password@host:port, or smpps:// for TLS.');
+    throw new SetupError(
+      'SMPP_URL must look like smpp://user:password@host:port, or smpps:// for TLS.',
+    );
   }
   try {
     const { caFile, ...options } = optionsSchema.validateSync(Object.fromEntries(url.searchParams));
@@ -48,6 +51,6 @@ export function readCarrierAccount(smppUrl: string): CarrierAccount {
       password: decodeURIComponent(url.password),
     };
   } catch (cause) {
-    throw new Error(`SMPP_URL is not valid: ${(cause as Error).message}`, { cause });
+    throw new SetupError(`SMPP_URL is not valid: ${(cause as Error).message}`, { cause });
   }
 }

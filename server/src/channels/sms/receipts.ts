@@ -2,7 +2,7 @@ import type { FailureCode } from '@home-care-crm/core/conversations/failures';
 import type { Pdu } from 'smpp';
 import type { CarrierAccount } from './carrierAccount';
 
-export type PartOutcome = 'delivered' | FailureCode;
+type PartOutcome = 'delivered' | FailureCode;
 
 export interface Receipt {
   type: 'receipt';
