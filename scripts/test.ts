@@ -7,14 +7,10 @@ import { steps, type Step } from './checks/steps';
 import { describeTally, sumTallies, tallyStep, type Tally } from './checks/tally';
 import { installPrograms } from './support/installPrograms';
 import { describeMissing } from './support/programs';
-import { messageOf, ROOT, runQuietly, secondsSince } from './support/shell';
+import { messageOf, print, ROOT, runQuietly, secondsSince } from './support/shell';
 
 const REPORTS = join(ROOT, '.cache/reports');
 const cores = availableParallelism();
-
-function print(line: string): void {
-  process.stdout.write(`${line}\n`);
-}
 
 async function runStep(name: string, step: Step, workers: number): Promise<Tally> {
   const start = performance.now();

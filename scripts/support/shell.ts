@@ -6,6 +6,11 @@ export const ROOT = join(import.meta.dirname, '../..');
 /** Longer than any step takes on a slow machine, and short enough to report a hang. */
 const PATIENCE_MS = 30 * 60_000;
 
+export function print(line: string): void {
+  process.stdout.write(`${line}\n`);
+}
+
+/** Progress goes to stderr, which leaves stdout to the results. */
 export function say(line: string): void {
   process.stderr.write(`${line}\n`);
 }

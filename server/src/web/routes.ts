@@ -17,7 +17,7 @@ const CONTENT_SECURITY_POLICY = [
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 const PLAIN_PATH = /^([\w@][\w@.-]*\/)*[\w@][\w@.-]*$/;
-const PUBLIC_PAGE = { schema: { hide: true }, config: { rateLimit: false } } as const;
+const PUBLIC_PAGE = { schema: { hide: true } };
 
 function sendBuiltFile(reply: FastifyReply, file: string): FastifyReply {
   return reply
