@@ -48,8 +48,12 @@ export class Worker {
     this.tasks.add(carried);
   }
 
+  get isBusy(): boolean {
+    return this.round !== undefined || this.tasks.size > 0;
+  }
+
   async idle(): Promise<void> {
-    while (this.round ?? this.tasks.size > 0) await Promise.all([this.round, ...this.tasks]);
+    while (this.isBusy) await Promise.all([this.round, ...this.tasks]);
   }
 
   private async runRounds(): Promise<void> {

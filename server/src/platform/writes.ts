@@ -4,7 +4,7 @@ import type { Context, Tx } from './context';
 import type { Db } from './database/db';
 import type { BusinessRow } from './database/tables/accounts';
 import { notFound } from './errors';
-import { businessRoom } from './realtime/rooms';
+import { publishEvents, type Published } from './realtime/publish';
 
 /** A commit takes on no more work after this long, so that reads get their turn. */
 const COMMIT_BUDGET_MS = 10;
@@ -18,12 +18,14 @@ interface Write {
 interface Commit {
   db: Db;
   business: BusinessRow;
+  events: Published[];
   effects: (() => void)[];
 }
 
 /** A savepoint keeps one write's refusal from undoing the others in its commit. */
 async function runWrite(ctx: Context, commit: Commit, write: Write): Promise<void> {
   const { db } = commit;
+  const events: Published[] = [];
   const effects: (() => void)[] = [];
   const tx: Tx = {
     ctx,
@@ -32,15 +34,13 @@ async function runWrite(ctx: Context, commit: Commit, write: Write): Promise<voi
     business: { ...commit.business },
     now: ctx.clock.now(),
     afterCommit: effect => effects.push(effect),
-    emit(name, payload) {
-      const sequenced = { ...payload, seq: ++tx.business.eventSeq };
-      effects.push(() => ctx.io.to(businessRoom(tx.businessId)).emit(name, sequenced));
-    },
+    emit: (name, payload) => events.push([name, { ...payload, seq: ++tx.business.eventSeq }]),
   };
   await sql`savepoint write`.execute(db);
   try {
     const result = await write.work(tx);
     commit.business = tx.business;
+    commit.events.push(...events);
     commit.effects.push(...effects, () => write.resolve(result));
   } catch (error) {
     await sql`rollback to savepoint write`.execute(db);
@@ -51,7 +51,8 @@ async function runWrite(ctx: Context, commit: Commit, write: Write): Promise<voi
 
 async function commitWaiting(ctx: Context, businessId: string, waiting: Write[]): Promise<void> {
   const taken: Write[] = [];
-  const effects: (() => void)[] = [];
+  const events: Published[] = [];
+  const effects = [(): void => publishEvents(ctx, businessId, events)];
   try {
     await ctx.db.transaction().execute(async db => {
       const business = await db
@@ -60,7 +61,7 @@ async function commitWaiting(ctx: Context, businessId: string, waiting: Write[])
         .where('id', '=', businessId)
         .$if(ctx.engine.locksRows, query => query.forUpdate())
         .executeTakeFirstOrThrow(notFound);
-      const commit: Commit = { db, business, effects };
+      const commit: Commit = { db, business, events, effects };
       const deadline = performance.now() + COMMIT_BUDGET_MS;
       for (let write; performance.now() < deadline && (write = waiting.shift());) {
         taken.push(write);

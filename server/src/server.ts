@@ -1,0 +1,68 @@
+import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import { authenticate } from './accounts/sessions';
+import type { Context } from './platform/context';
+import { createContext, localOrigin, type ContextOptions } from './platform/createContext';
+import { SetupError } from './platform/errors';
+import { createHttp } from './platform/http/createHttp';
+import type { Route } from './platform/http/route';
+import { withServiceRoutes } from './platform/http/serviceRoutes';
+import { jobRunner } from './platform/jobs/runner';
+import type { Stop } from './platform/leases';
+import { shareEventsAcrossServers } from './platform/realtime/publish';
+import { serveStaffSockets } from './platform/realtime/staffSockets';
+import { SUBJECTS } from './subjects';
+
+export interface RunningServer {
+  url: string;
+  ctx: Context;
+  routes: Route[];
+  close(): Promise<void>;
+}
+
+/** The database and rules with nothing running, for commands. End it with `ctx.db.destroy()`. */
+export const openContext = (options: ContextOptions): Promise<Context> =>
+  createContext(options, SUBJECTS);
+
+async function listen(http: FastifyInstance, { settings }: Context): Promise<string> {
+  const { host, port } = settings;
+  await http.ready();
+  await http.listen({ host, port }).catch(({ code }: NodeJS.ErrnoException) => {
+    throw new SetupError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is already in use. Stop what uses it, or set PORT to another.`
+        : `Cannot listen on ${host}, port ${port} (${code}). Check HOST and PORT.`,
+    );
+  });
+  return localOrigin(host, (http.server.address() as AddressInfo).port);
+}
+
+export async function startServer(options: ContextOptions): Promise<RunningServer> {
+  const ctx = await openContext(options);
+  const stops: (Stop | void)[] = [() => ctx.db.destroy()];
+  async function close(): Promise<void> {
+    for (const stop of stops.splice(0).reverse()) await stop?.();
+  }
+
+  try {
+    const routes = withServiceRoutes(SUBJECTS.flatMap(subject => subject.routes ?? []));
+    const http = await createHttp(ctx, authenticate, routes);
+    for (const subject of SUBJECTS) await subject.serveFiles?.(http, ctx);
+
+    await shareEventsAcrossServers(ctx);
+    ctx.io.attach(http.server);
+    http.addHook('preClose', () => ctx.io.close());
+    stops.push(() => http.close());
+    const socketEvents = SUBJECTS.flatMap(subject => subject.socketEvents ?? []);
+    stops.push(serveStaffSockets(ctx, authenticate, socketEvents));
+
+    const url = await listen(http, ctx);
+    ctx.origin = ctx.settings.publicUrl ?? url;
+    for (const subject of SUBJECTS) stops.push(await subject.start?.(ctx));
+    stops.push(jobRunner(ctx).start(SUBJECTS.flatMap(subject => subject.jobs ?? [])));
+    return { url, ctx, routes, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
