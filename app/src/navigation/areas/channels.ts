@@ -1,5 +1,4 @@
-import type { Area } from '../area';
-import { UnbuiltScreen } from '../UnbuiltScreen';
+import { lazyScreen, type Area } from '../area';
 
 declare module '../routes' {
   interface StackRoutes {
@@ -10,7 +9,27 @@ declare module '../routes' {
 
 export const channelsArea: Area = {
   screens: {
-    WebChat: { component: UnbuiltScreen, path: 'settings/web-chat', access: 'admin' },
-    Connectors: { component: UnbuiltScreen, path: 'settings/connectors', access: 'admin' },
+    WebChat: {
+      component: lazyScreen(() => import('../../screens/channels/WebChatScreen'), 'WebChatScreen'),
+      path: 'settings/web-chat',
+      access: 'admin',
+    },
+    Connectors: {
+      component: lazyScreen(
+        () => import('../../screens/channels/ConnectorsScreen'),
+        'ConnectorsScreen',
+      ),
+      path: 'settings/connectors',
+      access: 'admin',
+    },
   },
+  settingsRows: [
+    { route: 'WebChat', label: 'common.channel.chat', icon: 'web', order: 210 },
+    {
+      route: 'Connectors',
+      label: 'channels.connectors.title',
+      icon: 'power-plug-outline',
+      order: 220,
+    },
+  ],
 };

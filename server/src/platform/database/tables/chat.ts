@@ -1,1 +1,7 @@
-export type ChatTables = Record<never, never>;
+import type { Flag } from './values';
+
+export interface ChatTables {
+  /** A business with no row has its chat on, with the widget's own greeting. */
+  chatSettings: { businessId: string; enabled: Flag; greeting: string | null };
+  chatVisits: { identityId: string; businessId: string; lastSeenAt: number };
+}
