@@ -3,6 +3,7 @@ import type { Actor, Context, Tx } from '../platform/context';
 import { findOwned } from '../platform/database/owned';
 import type { SessionRow } from '../platform/database/tables/accounts';
 import { unauthorized } from '../platform/errors';
+import { defineHook } from '../platform/hooks';
 import { newId } from '../platform/ids';
 import { sessionRoom } from '../platform/realtime/rooms';
 import { readToken, TOKEN_LIFE_MS } from './tokens';
@@ -28,6 +29,9 @@ export async function openSession(tx: Tx, userId: string): Promise<SessionRow> {
   return session;
 }
 
+/** Announced once the session, and whatever hangs on it, is gone. */
+export const sessionEnded = defineHook<{ userId: string }>();
+
 /** Their tokens and sockets stop at once. */
 export async function endSessions(
   tx: Tx,
@@ -38,9 +42,10 @@ export async function endSessions(
     .deleteFrom('sessions')
     .where(eb => eb.and(which))
     .where('id', '!=', keptId)
-    .returning('id')
+    .returning(['id', 'userId'])
     .execute();
-  for (const { id } of ended) {
+  for (const { id, userId } of ended) {
+    await sessionEnded.announce(tx, { userId });
     tx.afterCommit(() => tx.ctx.io.in(sessionRoom(id)).disconnectSockets(true));
   }
 }

@@ -1,10 +1,8 @@
 import { readPhone } from '@home-care-crm/core/contacts/phone';
 import { parsePhoneNumberWithError } from 'libphonenumber-js';
-import type { Tx } from '../platform/context';
 import type { Db } from '../platform/database/db';
 import type { BusinessScope } from '../platform/database/owned';
-import { badInput, Refusal, SetupError } from '../platform/errors';
-import { changeBusiness } from '../platform/writes';
+import { SetupError } from '../platform/errors';
 
 const MOST_LISTED = 200;
 
@@ -47,21 +45,4 @@ export async function listGivenNumbers({ db, businessId }: BusinessScope): Promi
     .limit(MOST_LISTED)
     .execute();
   return rows.map(row => row.number);
-}
-
-export async function connectGivenNumber(tx: Tx, typed: string): Promise<void> {
-  const number = readPhone(typed, tx.business.country);
-  if (!number) {
-    throw badInput({
-      number: { en: 'Enter the whole number.', es: 'Escribe el número completo.' },
-    });
-  }
-  if (!(await listGivenNumbers(tx)).includes(number)) {
-    throw new Refusal(422, 'number_not_given', {
-      en: 'This number was not given to your agency. Ask whoever runs your server to add it.',
-      es: 'Este número no se asignó a tu agencia. Pide a quien administra tu servidor que lo añada.',
-    });
-  }
-  const line = tx.business.line === 'connector' ? 'connector' : 'carrier';
-  await changeBusiness(tx, { businessNumber: number, line });
 }

@@ -15,7 +15,6 @@ export const STATUS = {
   badDestinationPlan: 0x51,
   throttled: 0x58,
   tryLater: 0x64,
-  neverAccepted: 0x65,
 } as const;
 
 const BUSY: number[] = [STATUS.throttled, STATUS.queueFull];

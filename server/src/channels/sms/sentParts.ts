@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import type { Progress } from '../../conversations/outgoing/status';
 import { DAY, MINUTE } from '../../platform/clock';
-import type { Context, Handover, Tx } from '../../platform/context';
+import type { Context, Tx } from '../../platform/context';
 import type { Receipt } from './receipts';
 
 /** An older receipt with the same id was for some earlier text: carriers reuse their ids. */
@@ -8,13 +9,11 @@ const EARLY_RECEIPT_MS = 10 * MINUTE;
 const RECEIPT_WAIT_MS = 7 * DAY;
 const SWEPT_AT_ONCE = 2000;
 
-type Verdict = Exclude<Handover, { status: 'queued' }>;
-
 const forgetParts = (tx: Tx, messageId: string): Promise<unknown> =>
   tx.db.deleteFrom('sentParts').where('messageId', '=', messageId).execute();
 
 /** A text is delivered once every part is, and has failed as soon as one part has. */
-export async function settleText(tx: Tx, messageId: string): Promise<Verdict> {
+export async function settleText(tx: Tx, messageId: string): Promise<Progress> {
   const parts = await tx.db
     .selectFrom('sentParts')
     .select('outcome')

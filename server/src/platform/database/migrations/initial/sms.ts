@@ -25,4 +25,7 @@ export const createSmsTables: SchemaStep = t => [
     "text" text not null,
     primary key ("businessId", "textKey", "position")
   )`,
+  ...['messages', 'contacts', 'identities', 'calls', 'reviews'].map(
+    table => `create index "${table}InPractice" on "${table}" ("businessId") where "practice" = 1`,
+  ),
 ];
