@@ -8,8 +8,9 @@ import { hasPrograms } from '../../../scripts/support/programs';
 import { readCarrierAccount } from '../../src/channels/sms/carrierAccount';
 import { SmppLine, type LineListener, type LineTimings } from '../../src/channels/sms/SmppLine';
 import { submitText, type Submitted } from '../../src/channels/sms/submitText';
+import { eventually } from '../support/listener';
 import { loopbackCertificate } from '../support/loopbackCertificate';
-import { PATIENCE, startSmsc } from './smsc';
+import { startSmsc } from './smsc';
 
 const THREE_PARTS = 'x'.repeat(400);
 const THROTTLED = '0x58';
@@ -39,12 +40,12 @@ function open(
   return {
     line,
     states,
-    reaches: state => vi.waitFor(() => expect(states.at(-1)).toBe(state), PATIENCE),
+    reaches: state => eventually(() => expect(states.at(-1)).toBe(state)),
     send: body => submitText(line, { from: '+12025550100', to: '+12025550102', body }),
   };
 }
 
-describe.runIf(hasPrograms('net-smpp'))('the line to an SMSC', () => {
+describe.runIf(hasPrograms('net-smpp', 'openssl'))('the line to an SMSC', () => {
   it('binds as version 3.4, keeps alive both ways and unbinds', async () => {
     const smsc = await startSmsc();
     const { line, reaches } = open(smsc.url, { keepAliveMs: 10 });
@@ -95,7 +96,7 @@ describe.runIf(hasPrograms('net-smpp'))('the line to an SMSC', () => {
     const { states, reaches, send } = open(smsc.url);
     await reaches('up');
     await smsc.order({ do: trouble });
-    await vi.waitFor(() => expect(states).toEqual(['up', 'connecting', 'up']), PATIENCE);
+    await eventually(() => expect(states).toEqual(['up', 'connecting', 'up']));
     expect(await send('Hello')).toMatchObject({ outcome: 'accepted' });
   });
 
@@ -104,7 +105,7 @@ describe.runIf(hasPrograms('net-smpp'))('the line to an SMSC', () => {
     const { states, reaches } = open(smsc.url, { keepAliveMs: 10, answerMs: 400 });
     await reaches('up');
     await smsc.order({ do: 'fall_silent' });
-    await vi.waitFor(() => expect(states).toContain('connecting'), PATIENCE);
+    await eventually(() => expect(states).toContain('connecting'));
   });
 
   it('slows down when told to, and repeats only the refused part', async () => {

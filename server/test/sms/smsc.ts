@@ -1,26 +1,29 @@
 import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
-import { expect, onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { programPath } from '../../../scripts/support/programs';
+import { eventually } from '../support/listener';
 
 /** How the SMSC treats its next submits; a hexadecimal step is a status to refuse with. */
 type Step = 'accept' | 'cut' | 'ignore' | 'receipt_first' | `0x${string}`;
+
+export interface TextOrder {
+  do: 'text';
+  from: string;
+  to: string;
+  text: string;
+  ton?: number;
+  style?: 'header' | 'sar' | 'payload';
+  reference?: number;
+  positions?: number[];
+}
 
 type Order =
   | { do: 'cut' | 'fall_silent' | 'enquire' | 'unbind' | 'garbage' }
   | { do: 'script'; steps: Step[] }
   | { do: 'receipt'; id: string; stat: string }
-  | {
-      do: 'text';
-      from: string;
-      to: string;
-      text: string;
-      ton?: number;
-      style?: 'header' | 'sar' | 'payload';
-      reference?: number;
-      positions?: number[];
-    };
+  | TextOrder;
 
 /** Which fields are filled depends on the event. */
 interface Report {
@@ -46,8 +49,6 @@ export interface Smsc {
   until(event: string, count?: number): Promise<Report[]>;
 }
 
-export const PATIENCE = { timeout: 15_000, interval: 10 };
-
 export async function startSmsc(): Promise<Smsc> {
   const script = fileURLToPath(new URL('smsc.pl', import.meta.url));
   const child = spawn(programPath('net-smpp'), [script], { stdio: ['pipe', 'pipe', 'ignore'] });
@@ -57,10 +58,10 @@ export async function startSmsc(): Promise<Smsc> {
 
   const seen = (event: string): Report[] => reports.filter(report => report.event === event);
   const until = (event: string, count = 1): Promise<Report[]> =>
-    vi.waitFor(() => {
+    eventually(() => {
       expect(seen(event).length, `times the SMSC saw ${event}`).toBeGreaterThanOrEqual(count);
       return seen(event);
-    }, PATIENCE);
+    });
   let orders = 0;
   const order = async (given: Order): Promise<void> => {
     child.stdin.write(`${JSON.stringify(given)}\n`);
