@@ -14,7 +14,7 @@ export interface Step {
 }
 
 const PEERS: ProgramName[] = ['net-smpp', 'openssl', 'kamailio', 'baresip'];
-const TYPESCRIPT_PROJECTS = ['core', 'server', 'app', 'app/worker', 'widget', '.'];
+const TYPESCRIPT_PROJECTS = ['core', 'server', 'app', 'app/worker', 'widget', 'examples', '.'];
 
 let driver: Promise<void> | undefined;
 const sqliteDriver = (): Promise<void> => (driver ??= refreshSqliteDriver());

@@ -17,7 +17,6 @@ const CONTENT_SECURITY_POLICY = [
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 const PLAIN_PATH = /^([\w@][\w@.-]*\/)*[\w@][\w@.-]*$/;
-const PUBLIC_PAGE = { schema: { hide: true } };
 
 function sendBuiltFile(reply: FastifyReply, file: string): FastifyReply {
   return reply
@@ -37,7 +36,6 @@ export async function registerWeb(server: FastifyInstance, root = builtPath('web
       // npm gives every packed file one date, which would make a new release look unchanged.
       etag: false,
       lastModified: false,
-      suppressWarning: true,
       setHeaders: (response, path) => {
         const caching = HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
         response.setHeader('cache-control', caching);
@@ -45,9 +43,9 @@ export async function registerWeb(server: FastifyInstance, root = builtPath('web
     });
 
     for (const path of ['/', '/app']) {
-      scope.get(path, PUBLIC_PAGE, (_request, reply) => reply.redirect('/app/'));
+      scope.get(path, (_request, reply) => reply.redirect('/app/'));
     }
-    scope.get<{ Params: { '*': string } }>('/app/*', PUBLIC_PAGE, (request, reply) => {
+    scope.get<{ Params: { '*': string } }>('/app/*', (request, reply) => {
       const path = request.params['*'];
       if (!extname(path)) return sendBuiltFile(reply, 'index.html');
       return PLAIN_PATH.test(path) ? sendBuiltFile(reply, path) : reply.callNotFound();

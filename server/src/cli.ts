@@ -1,0 +1,24 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import manifest from '../../package.json' with { type: 'json' };
+import { backupCommand } from './commands/backup';
+import { resetPasswordCommand } from './commands/resetPassword';
+import { restoreCommand } from './commands/restore';
+import { serveCommand } from './commands/serve';
+import { Refusal, SetupError } from './platform/errors';
+
+program
+  .name('home-care-crm')
+  .description(`${manifest.description}\nSettings are environment variables, such as PORT.`)
+  .version(manifest.version)
+  .addCommand(serveCommand, { isDefault: true })
+  .addCommand(resetPasswordCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (error instanceof SetupError || error instanceof Refusal) program.error(error.message);
+  throw error;
+}
