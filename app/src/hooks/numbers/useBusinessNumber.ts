@@ -17,6 +17,8 @@ export function useNumberChoices(): UseQueryResult<NumberChoices> {
     queryKey: KEY,
     queryFn: ({ signal }) => api.get<NumberChoices>('/business/numbers', { signal }),
     staleTime: 0,
+    // `number add` runs in a process of its own, which can send no event.
+    refetchInterval: 5000,
   });
 }
 
