@@ -2,7 +2,7 @@
 import { program } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
 import { backupCommand } from './commands/backup';
-import { resetPasswordCommand } from './commands/resetPassword';
+import { resetPasswordCommand } from './commands/passwordLink';
 import { restoreCommand } from './commands/restore';
 import { serveCommand } from './commands/serve';
 import { Refusal, SetupError } from './platform/errors';
