@@ -13,3 +13,6 @@ export const messageReceived = defineHook<Arrival>();
 
 /** Every change of an outgoing message's status, a retry included. */
 export const statusChanged = defineHook<{ before: MessageRow; after: MessageRow }>();
+
+/** Messages were added, or their words were edited. */
+export const bodiesWritten = defineHook<MessageRow[]>();

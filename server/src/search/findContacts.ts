@@ -3,50 +3,59 @@ import type { BusinessScope } from '../platform/database/owned';
 import { prefixesOf } from './terms';
 
 /** With fewer matches than this, fetching and sorting them beats walking a list in its order. */
-const FEW = 400;
+const FEW = 1500;
+
+type Condition = RawBuilder<SqlBool>;
 
 /** A condition on any table with a contact's id. It also keeps to the business. */
-export type ContactMatcher = (idColumn: string, businessColumn: string) => RawBuilder<SqlBool>;
+export type ContactMatcher = (idColumn: string, businessColumn: string) => Condition;
 
-const startsWith = (prefix: string): RawBuilder<SqlBool> =>
+const allOf = (conditions: Condition[]): Condition => sql`${sql.join(conditions, sql` and `)}`;
+
+const startsWith = (prefix: string): Condition =>
   sql`"term" >= ${prefix} and "term" < ${`${prefix}\u{10FFFF}`}`;
 
-function hasTerm(idColumn: string, prefixes: string[]): RawBuilder<SqlBool> {
-  return sql`exists (
+/** As a scalar subquery it is asked row by row; `exists` would let a planner hash all the terms. */
+function hasTerm(idColumn: string, prefixes: string[]): Condition {
+  return sql`(
     select 1 from "contactTerms" as "own" where "own"."contactId" = ${sql.ref(idColumn)}
-    and (${sql.join(prefixes.map(startsWith), sql` or `)})
-  )`;
+    and (${sql.join(prefixes.map(startsWith), sql` or `)}) limit 1
+  ) is not null`;
 }
 
-function holders(businessId: string, prefixes: string[]): RawBuilder<{ contactId: string }> {
+/** The condition for a few rows that are already in hand. */
+export function matchesOneByOne(idColumn: string, query: string): Condition {
+  return allOf(prefixesOf(query).map(prefixes => hasTerm(idColumn, prefixes)));
+}
+
+function holders(businessId: string, prefixes: string[]): RawBuilder<unknown> {
   const selects = prefixes.map(
     prefix => sql`select "contactId" from "contactTerms"
       where "businessId" = ${businessId} and ${startsWith(prefix)}`,
   );
-  return sql`${sql.join(selects, sql` union all `)}`;
+  return sql`select "contactId" from (${sql.join(selects, sql` union all `)}) as "holders"`;
+}
+
+async function countUpToFew({ db }: BusinessScope, found: RawBuilder<unknown>): Promise<number> {
+  const { rows } = await sql<{ count: number }>`
+    select count(*) as "count" from (${found} limit ${sql.lit(FEW)}) as "some"`.execute(db);
+  return rows[0]?.count ?? 0;
 }
 
 /** Matches by the start of any word of a name, and by the start or end of any number. */
-export async function contactMatcher(
-  { db, businessId }: BusinessScope,
-  query = '',
-): Promise<ContactMatcher> {
-  const wanted = prefixesOf(query);
-  if (query && wanted.length === 0) return () => sql`1 = 0`;
-  const meetsAll = (idColumn: string): RawBuilder<SqlBool>[] =>
-    wanted.map(prefixes => hasTerm(idColumn, prefixes));
+export async function contactMatcher(scope: BusinessScope, query = ''): Promise<ContactMatcher> {
+  const inBusiness = (column: string): Condition => sql`${sql.ref(column)} = ${scope.businessId}`;
+  if (query === '') return (_idColumn, businessColumn) => inBusiness(businessColumn);
 
-  // The longest word is likely the rarest.
-  const [rarest] = wanted.toSorted(([a = ''], [b = '']) => b.length - a.length);
-  if (rarest) {
-    const { rows } = await sql<{ contactId: string }>`
-      select "contactId" from (${holders(businessId, rarest)}) as "found"
-      where ${sql.join(wanted.length > 1 ? meetsAll('found.contactId') : [sql`1 = 1`], sql` and `)}
-      limit ${sql.lit(FEW)}`.execute(db);
-    if (rows.length === 0) return () => sql`1 = 0`;
-    const ids = rows.map(({ contactId }) => contactId);
-    if (rows.length < FEW) return idColumn => sql`${sql.ref(idColumn)} in (${sql.join(ids)})`;
+  const eachWord = prefixesOf(query).map(prefixes => holders(scope.businessId, prefixes));
+  if (eachWord.length === 0) return () => sql`1 = 0`;
+  const everyWord = eachWord.length > 1 ? [sql`${sql.join(eachWord, sql` intersect `)}`] : [];
+  for (const found of [...eachWord, ...everyWord]) {
+    if ((await countUpToFew(scope, found)) === FEW) continue;
+    const rest = (idColumn: string): Condition[] =>
+      eachWord.length > 1 ? [matchesOneByOne(idColumn, query)] : [];
+    return idColumn => allOf([sql`${sql.ref(idColumn)} in (${found})`, ...rest(idColumn)]);
   }
   return (idColumn, businessColumn) =>
-    sql`${sql.join([sql`${sql.ref(businessColumn)} = ${businessId}`, ...meetsAll(idColumn)], sql` and `)}`;
+    allOf([inBusiness(businessColumn), matchesOneByOne(idColumn, query)]);
 }

@@ -1,4 +1,5 @@
 import type { Subject } from '../platform/subject';
 import { contactIndexing } from './contactTerms';
+import { messageIndexing } from './messageWords';
 
-export const searchSubject: Subject = { reactions: contactIndexing };
+export const searchSubject: Subject = { reactions: [...contactIndexing, messageIndexing] };

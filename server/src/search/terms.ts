@@ -21,6 +21,19 @@ export function numberTerms(address: string): string[] {
   return [digits, digits.slice(-10), digits.slice(-7), reversed(digits)];
 }
 
+export const SHORTEST_PREFIX = 3;
+
+export const messageTerms = (text: string): string[] => [...new Set(clipped(wordsOf(text)))];
+
+/** What to look for in messages: nothing, until one word has three letters. */
+export function soughtWords(query: string): string[] {
+  const words = messageTerms(query).slice(0, MOST_WORDS);
+  return words.some(word => word.length >= SHORTEST_PREFIX) ? words : [];
+}
+
+/** Indexed with each message, so that a small business never wades through a large one's. */
+export const businessTerm = (businessId: string): string => `§${businessId.replaceAll('-', '')}`;
+
 /** Each entry must be met, by a term that starts with any of its prefixes. */
 export function prefixesOf(query: string): string[][] {
   const digits = TYPED_NUMBER.test(query) ? query.replace(/\D/g, '') : '';

@@ -1,46 +1,40 @@
 import type { Page } from '@home-care-crm/core/common/types';
-import type { InboxQuery } from '@home-care-crm/core/conversations/inboxSchemas';
+import type { InboxFilter } from '@home-care-crm/core/conversations/inboxView';
 import type { Thread } from '@home-care-crm/core/conversations/thread';
-import { sql } from 'kysely';
-import type { Db } from '../../platform/database/db';
-import { newestFirst, readPage } from '../../platform/database/paging';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Tables } from '../../platform/database/db';
+import { newestFirst, readPage, type PageOrder } from '../../platform/database/paging';
 import type { ThreadRow } from '../../platform/database/tables/conversations';
-import type { SignedInCall } from '../../platform/http/route';
-import { contactMatcher } from '../../search/findContacts';
-import { channelBit, presentThread } from './present';
+import { withContacts } from './present';
+import { viewCondition, type InboxCall } from './viewConditions';
 
-export async function withContacts(db: Db, threads: ThreadRow[]): Promise<Thread[]> {
-  if (threads.length === 0) return [];
-  const ids = threads.map(({ contactId }) => contactId);
-  const contacts = await db.selectFrom('contacts').selectAll().where('id', 'in', ids).execute();
-  const byId = new Map(contacts.map(contact => [contact.id, contact]));
-  return threads.flatMap(thread => {
-    const contact = byId.get(thread.contactId);
-    return contact ? [presentThread(thread, contact)] : [];
-  });
+const INDEXES: Record<InboxFilter, string> = {
+  all: 'threadsAll',
+  unread: 'threadsUnread',
+  'needs-reply': 'threadsWaiting',
+  mine: 'threadsAssigned',
+};
+
+const LONGEST_WAIT_FIRST: PageOrder<ThreadRow, 'waitingSince' | 'id'> = {
+  ...newestFirst('waitingSince'),
+  direction: 'asc',
+  keyOf: ({ waitingSince, id }) => [waitingSince ?? 0, id],
+};
+
+function threadsByIndex({ ctx, query }: InboxCall): SelectQueryBuilder<Tables, 'threads', object> {
+  if (!ctx.engine.takesIndexHints) return ctx.db.selectFrom('threads');
+  const index = INDEXES[query.filter] + ((query.channel ?? query.type) ? 'Narrowed' : '');
+  const hinted = sql`"threads"`.as(sql`"threads" indexed by ${sql.id(index)}`);
+  return ctx.db.selectFrom(hinted as unknown as 'threads');
 }
 
-export async function listThreads(call: SignedInCall, query: InboxQuery): Promise<Page<Thread>> {
-  const { filter, status, channel, type, q } = query;
-  const matches = await contactMatcher(call, q);
-  let threads = call.db
-    .selectFrom('threads')
+export async function listThreads(call: InboxCall): Promise<Page<Thread>> {
+  const { query, actor } = call;
+  const threads = threadsByIndex(call)
     .selectAll()
-    .where(matches('threads.contactId', 'threads.businessId'))
-    .where(eb =>
-      q && !status ? eb('folder', 'is not', null) : eb('folder', '=', status ?? 'open'),
-    )
-    .where(eb => eb.and({ contactType: type }));
-  if (channel) threads = threads.where(sql`"channelBits" & ${channelBit(channel)}`, '!=', 0);
-  if (filter === 'unread') threads = threads.where('unreadSince', 'is not', null);
-  if (filter === 'mine') threads = threads.where('assigneeId', '=', call.actor.userId);
-  const page =
-    filter === 'needs-reply'
-      ? await readPage(
-          threads.where('waitingSince', 'is not', null).$narrowType<{ waitingSince: number }>(),
-          { ...newestFirst('waitingSince'), direction: 'asc' },
-          query,
-        )
-      : await readPage(threads, newestFirst('lastMessageAt'), query);
-  return { ...page, items: await withContacts(call.db, page.items) };
+    .where('businessId', '=', call.businessId)
+    .where(viewCondition({ status: 'open', ...query }, actor.userId));
+  const order = query.filter === 'needs-reply' ? LONGEST_WAIT_FIRST : newestFirst('lastMessageAt');
+  const { items, nextCursor } = await readPage(threads, order, query);
+  return { items: await withContacts(call.db, items), nextCursor };
 }

@@ -2,6 +2,7 @@ import { CHANNELS, type Channel } from '@home-care-crm/core/conversations/channe
 import type { Thread } from '@home-care-crm/core/conversations/thread';
 import { presentContact } from '../../contacts/present';
 import { isoTime } from '../../platform/clock';
+import type { Db } from '../../platform/database/db';
 import type { ContactRow } from '../../platform/database/tables/contacts';
 import type { ThreadRow } from '../../platform/database/tables/conversations';
 import { fromJson } from '../../platform/database/tables/values';
@@ -26,4 +27,15 @@ export function presentThread(row: ThreadRow, contact: ContactRow): Thread {
     channels: CHANNELS.filter(channel => row.channelBits & channelBit(channel)),
     version: row.version,
   };
+}
+
+export async function withContacts(db: Db, threads: ThreadRow[]): Promise<Thread[]> {
+  if (threads.length === 0) return [];
+  const ids = threads.map(({ contactId }) => contactId);
+  const contacts = await db.selectFrom('contacts').selectAll().where('id', 'in', ids).execute();
+  const byId = new Map(contacts.map(contact => [contact.id, contact]));
+  return threads.flatMap(thread => {
+    const contact = byId.get(thread.contactId);
+    return contact ? [presentThread(thread, contact)] : [];
+  });
 }

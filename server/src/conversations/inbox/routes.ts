@@ -12,8 +12,9 @@ import type { ThreadRow } from '../../platform/database/tables/conversations';
 import { route, type Route } from '../../platform/http/route';
 import { socketEvent } from '../../platform/realtime/socketEvent';
 import { readCounts } from './counts';
-import { listThreads, withContacts } from './listThreads';
-import { presentThread } from './present';
+import { listThreads } from './listThreads';
+import { presentThread, withContacts } from './present';
+import { searchThreads } from './searchThreads';
 import { changeThread } from './staffChanges';
 import { ALL_READ, saveThread } from './threadStore';
 
@@ -28,7 +29,7 @@ export const inboxRoutes: Route[] = [
     access: 'staff',
     summary: 'A page of the inbox, or of a search',
     query: inboxQuerySchema,
-    handle: call => listThreads(call, call.query),
+    handle: call => (call.query.q ? searchThreads(call) : listThreads(call)),
   }),
   route({
     method: 'GET',

@@ -4,6 +4,7 @@ import { inBatches } from '../../platform/database/batches';
 import type { MessageRow } from '../../platform/database/tables/conversations';
 import { toJson, type Flag } from '../../platform/database/tables/values';
 import { newId } from '../../platform/ids';
+import { bodiesWritten } from '../hooks';
 import { presentMessage, presentMessages } from './present';
 
 export type MessageDraft = Pick<MessageRow, 'threadId' | 'origin'> & Partial<MessageRow>;
@@ -61,6 +62,7 @@ export async function appendMessages(tx: Tx, drafts: MessageDraft[]): Promise<Me
     await tx.db.insertInto('messages').values(batch).execute();
     for (const message of await presentMessages(tx.db, batch)) tx.emit('message:new', message);
   }
+  await bodiesWritten.announce(tx, rows);
   return rows;
 }
 
@@ -98,6 +100,7 @@ export async function reviseMessage(
   change: Partial<MessageRow> = {},
 ): Promise<MessageRow> {
   const after = await storeMessageChange(tx, before, change);
+  if (after.body !== before.body) await bodiesWritten.announce(tx, [after]);
   tx.emit('message:updated', await presentMessage(tx.db, after));
   return after;
 }

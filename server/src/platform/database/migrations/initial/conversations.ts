@@ -1,5 +1,13 @@
 import { businessRecord, type SchemaStep } from '../schemaTools';
 
+/** One index for a filter of the inbox, and one for that filter narrowed by type or channel. */
+function inboxIndexes(name: string, owner: string, time: string, present: string): string[] {
+  const index = (suffix: string, narrowing: string): string =>
+    `create index "${name}${suffix}" on "threads" ("${owner}", "folder", ${narrowing} "${time}", "id")
+      where "${present}" is not null`;
+  return [index('', ''), index('Narrowed', '"contactType", "channelBits",')];
+}
+
 export const createConversationTables: SchemaStep = t => [
   `create table "threads" (
     ${businessRecord(t)},
@@ -19,13 +27,12 @@ export const createConversationTables: SchemaStep = t => [
     "hasFailure" integer not null,
     "version" integer not null
   )`,
-  `create index "threadsNewest" on "threads" ("businessId", "folder", "lastMessageAt", "id")`,
-  `create index "threadsUnread" on "threads" ("businessId", "folder", "lastMessageAt", "id")
-    where "unreadSince" is not null`,
-  `create index "threadsWaiting" on "threads" ("businessId", "folder", "waitingSince", "id")
-    where "waitingSince" is not null`,
-  `create index "threadsAssigned" on "threads" ("assigneeId", "folder", "lastMessageAt", "id")
-    where "assigneeId" is not null`,
+  ...inboxIndexes('threadsAll', 'businessId', 'lastMessageAt', 'folder'),
+  ...inboxIndexes('threadsUnread', 'businessId', 'lastMessageAt', 'unreadSince'),
+  ...inboxIndexes('threadsWaiting', 'businessId', 'waitingSince', 'waitingSince'),
+  ...inboxIndexes('threadsAssigned', 'assigneeId', 'lastMessageAt', 'assigneeId'),
+  `create index "threadsListed" on "threads" ("businessId", "lastMessageAt", "id", "contactId")
+    where "folder" is not null`,
   `create table "messages" (
     ${businessRecord(t)},
     "threadId" ${t.text} not null references "threads" on delete cascade,
