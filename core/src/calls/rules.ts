@@ -1,4 +1,8 @@
-import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js';
+import {
+  formatIncompletePhoneNumber,
+  parsePhoneNumberFromString,
+  type CountryCode,
+} from 'libphonenumber-js';
 import { readPhone } from '../contacts/phone';
 
 export const RING_SECONDS = 25;
@@ -25,4 +29,9 @@ export function isAbroad(phone: string, country: string): boolean {
 
 export function canBeDialled(typed: string, country: string): boolean {
   return emergencyNumberIn(typed) !== null || readPhone(typed, country) !== null;
+}
+
+/** The keys pressed so far, spaced as a number would be. */
+export function asDialled(typed: string, country: string): string {
+  return /[*#]/.test(typed) ? typed : formatIncompletePhoneNumber(typed, country as CountryCode);
 }

@@ -28,12 +28,3 @@ export interface LoggedCall extends Call {
   failure: CallFailure | null;
   practice: boolean;
 }
-
-export interface CallSettings {
-  textBack: boolean;
-  textBackBody: string;
-  /** Whether numbers outside the business's country can be dialled. */
-  callsAbroad: boolean;
-  /** The length of the voicemail greeting, or null without one. */
-  greetingSeconds: number | null;
-}

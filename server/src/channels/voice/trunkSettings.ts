@@ -1,4 +1,5 @@
 import { isIPv4 } from 'node:net';
+import { SetupError } from '../../platform/errors';
 
 export type PortRange = [first: number, last: number];
 
@@ -32,7 +33,7 @@ function readAccount(address: string): Omit<TrunkSettings, `${string}Ports` | 'm
   } catch {
     // The parser's own error would repeat the password.
   }
-  throw new Error(
+  throw new SetupError(
     'SIP_URL must look like sip://user:password@host:5060, or sips:// for TLS. ' +
       'Percent-encode any @ : / ? # or % in the password.',
   );
@@ -42,7 +43,7 @@ function readAccount(address: string): Omit<TrunkSettings, `${string}Ports` | 'm
 function readPorts(range: string): Pick<TrunkSettings, `${'carrier' | 'app'}Ports`> {
   const [first = 0, last = 0] = /^(\d+)-(\d+)$/.exec(range)?.slice(1).map(Number) ?? [];
   if (first < 1024 || last > 65535 || last - first < 9) {
-    throw new Error(`SIP_MEDIA_PORTS must name at least 10 ports, like ${DEFAULT_PORTS}.`);
+    throw new SetupError(`SIP_MEDIA_PORTS must name at least 10 ports, like ${DEFAULT_PORTS}.`);
   }
   const middle = Math.floor((first + last) / 2);
   return { carrierPorts: [first, middle], appPorts: [middle + 1, last] };
@@ -54,7 +55,9 @@ export function readTrunkSettings(
   mediaPorts: string = DEFAULT_PORTS,
 ): TrunkSettings {
   if (mediaAddress !== undefined && !isIPv4(mediaAddress)) {
-    throw new Error("SIP_MEDIA_ADDRESS must be this server's IPv4 address, like 203.0.113.10.");
+    throw new SetupError(
+      "SIP_MEDIA_ADDRESS must be this server's IPv4 address, like 203.0.113.10.",
+    );
   }
   return { ...readAccount(url), mediaAddress, ...readPorts(mediaPorts) };
 }

@@ -15,12 +15,22 @@ export interface CallToPlace {
  * may answer and when a call is missed are settled before it is told.
  */
 export interface VoiceLine {
-  dial(call: CallToPlace): Promise<void>;
-  answer(callId: string, userId: string): Promise<void>;
+  /** Resolves to why the call could not start, or to null. */
+  dial(call: CallToPlace): Promise<CallFailure | null>;
+  /** Resolves to false if the caller could not be connected. */
+  answer(callId: string, userId: string): Promise<boolean>;
   press(callId: string, key: string): Promise<void>;
   /** Nobody took the call: the caller hears the greeting, if there is one, or is turned away. */
   release(callId: string, businessId: string): Promise<void>;
   hangUp(callId: string): Promise<void>;
+}
+
+/** A line with real sound. An app connects first, and is joined to that person's next call. */
+export interface TrunkLine extends VoiceLine {
+  connectApp(userId: string, offer: string): Promise<{ answer: string } | 'bad_offer' | 'down'>;
+  startGreeting(userId: string): Promise<void>;
+  /** Stores what was said since `startGreeting`. Resolves to false if nothing was. */
+  finishGreeting(userId: string, businessId: string): Promise<boolean>;
 }
 
 export interface IncomingCall {

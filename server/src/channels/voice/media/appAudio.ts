@@ -1,5 +1,6 @@
 import { parse } from 'sdp-transform';
 import { RTCPeerConnection, usePCMU, type RTCRtpSender } from 'werift';
+import { SetupError } from '../../../platform/errors';
 import type { PortRange } from '../trunkSettings';
 import { PCMU } from './carrierSdp';
 import { RtpStream, type Frame, type FrameSink, type MediaHost } from './frames';
@@ -57,7 +58,8 @@ export class AppAudio {
       return null;
     }
     const answer = this.connection.localDescription?.sdp;
-    if (!answer?.includes('a=candidate')) throw new Error('No port in SIP_MEDIA_PORTS is free.');
+    if (!answer?.includes('a=candidate'))
+      throw new SetupError('No port in SIP_MEDIA_PORTS is free.');
     return answer;
   }
 

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import g711 from 'alawmulaw';
 import { RtpPacket } from 'werift';
+import { SetupError } from '../../../platform/errors';
 import type { PortRange } from '../trunkSettings';
 import { PCMA, PCMU, readCarrierTerms, writeOwnSdp, type CarrierTerms } from './carrierSdp';
 import {
@@ -37,7 +38,7 @@ async function bindEvenPort(address: string, [first, last]: PortRange): Promise<
       socket.close();
     }
   }
-  throw new Error('Every port in SIP_MEDIA_PORTS is in use.');
+  throw new SetupError('Every port in SIP_MEDIA_PORTS is in use.');
 }
 
 /** The sound of one call between this server and the carrier: plain RTP. */

@@ -42,9 +42,14 @@ export class SipCall {
     });
   }
 
-  answer(carrier: CarrierAudio, app: AppAudio): void {
+  /** Resolves to false if the call ended before it was connected. */
+  answer(carrier: CarrierAudio, app: AppAudio): Promise<boolean> {
+    const accepted = new Promise<boolean>(resolve =>
+      this.session.on('accepted', () => resolve(true)),
+    );
     this.join(carrier, app);
     this.pickUp(carrier);
+    return Promise.race([accepted, this.ended.then(() => false)]);
   }
 
   takeVoicemail(carrier: CarrierAudio, greeting: Sound): void {

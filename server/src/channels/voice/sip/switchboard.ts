@@ -39,10 +39,6 @@ export class Switchboard {
     this.trunk.start();
   }
 
-  get callIds(): string[] {
-    return [...this.calls.keys()];
-  }
-
   /** Answers an app's WebRTC offer, or gives null if it is none. */
   connectApp(userId: string, offer: string): Promise<string | null> {
     // One at a time: werift finds a free port and binds it in two steps.
@@ -71,10 +67,8 @@ export class Switchboard {
     }
   }
 
-  async answer(callId: string, userId: string): Promise<void> {
-    const call = this.calls.get(callId);
-    if (!call) throw new Error('The call is no longer on the line.');
-    call.answer(await this.openCarrier(), this.takeApp(userId));
+  async answer(callId: string, userId: string): Promise<boolean> {
+    return this.calls.get(callId)?.answer(await this.openCarrier(), this.takeApp(userId)) ?? false;
   }
 
   async takeVoicemail(callId: string, greetingWav: Uint8Array): Promise<void> {
