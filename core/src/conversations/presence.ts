@@ -1,8 +1,13 @@
+import { boolean, object, type InferType } from 'yup';
+import { idField } from '../common/fields';
+
 /** What a device says of itself: the thread that it shows, if any. */
-export interface PresenceReport {
-  threadId: string | null;
-  typing: boolean;
-}
+export const presenceReportSchema = object({
+  threadId: idField().nullable().defined(),
+  typing: boolean().required(),
+});
+
+export type PresenceReport = InferType<typeof presenceReportSchema>;
 
 /** What the others who show that thread are told. It is never stored, and has no `seq`. */
 export interface ThreadPresence {

@@ -1,0 +1,127 @@
+import type { Message } from '@home-care-crm/core/conversations/message';
+import type { ReplyTarget } from '@home-care-crm/core/conversations/replyTargets';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+import { ScrollView } from 'react-native';
+import { LiveThreads } from '../../src/components/thread/LiveThreads';
+import { ThreadPane } from '../../src/components/thread/ThreadPane';
+import { formatDay } from '../../src/i18n/formats';
+import { sampleThread } from '../inbox/sampleThread';
+import { answerRequests, type Reply, type SeenRequest } from '../support/answerRequests';
+import { renderSignedIn } from '../support/renderSignedIn';
+import { MOBILE, sampleMessage } from '../support/sampleMessage';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn(() => Promise.resolve()) }));
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual<object>('@react-navigation/native'),
+  useIsFocused: () => true,
+}));
+// The timeline calls it each time that it is drawn.
+jest.mock('../../src/i18n/formats', () => ({
+  ...jest.requireActual<object>('../../src/i18n/formats'),
+  formatDay: jest.fn(() => 'Today'),
+}));
+
+interface Scene {
+  items?: Message[];
+  targets?: ReplyTarget[];
+  onSend?: (request: SeenRequest) => Reply;
+}
+
+const accept = ({ body }: SeenRequest): Reply => [
+  201,
+  sampleMessage(99, { ...body, direction: 'out', origin: 'staff', status: 'delivered' }),
+];
+
+async function openThread({
+  items = [sampleMessage(1)],
+  targets = [MOBILE],
+  onSend = accept,
+}: Scene = {}): Promise<() => unknown[]> {
+  const answers: Record<string, unknown> = {
+    'GET /threads/dana': sampleThread('dana'),
+    'GET /threads/dana/messages': { items, nextCursor: null, newerCursor: null },
+    'GET /threads/dana/reply-targets': { items: targets, nextCursor: null },
+  };
+  const seen = answerRequests(request =>
+    request.route === 'POST /messages'
+      ? onSend(request)
+      : [200, answers[request.route] ?? { items: [] }],
+  );
+  renderSignedIn(
+    <>
+      <ThreadPane threadId="dana" />
+      <LiveThreads />
+    </>,
+  );
+  await screen.findByText('Today');
+  await screen.findByText('To (202) 555-0118');
+  return () => seen.filter(({ route }) => route === 'POST /messages').map(({ body }) => body);
+}
+
+function send(text: string): void {
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+}
+
+test('typing counts segments and does not draw the timeline again', async () => {
+  const sent = await openThread();
+  jest.mocked(formatDay).mockClear();
+  fireEvent.changeText(screen.getByLabelText('Message'), 'x'.repeat(310));
+  expect(screen.getByText('310/320 · 2 segments · billed as 3')).toBeTruthy();
+  send('x'.repeat(1602));
+  expect(screen.getByText('2 characters over the limit of 1,600.')).toBeTruthy();
+  expect(formatDay).not.toHaveBeenCalled();
+
+  send('Yes, Saturday works.');
+  await screen.findByText('Delivered');
+  expect(sent()).toEqual([
+    expect.objectContaining({
+      body: 'Yes, Saturday works.',
+      identityId: 'mobile',
+      phone: MOBILE.phone,
+    }),
+  ]);
+  expect(sent()[0]).not.toHaveProperty('writtenAfter');
+});
+
+test('a text written offline tells the server what its author had seen', async () => {
+  const sent = await openThread();
+  act(() => onlineManager.setOnline(false));
+  send('On my way.');
+  expect(screen.getByText('Queued. It goes when you reconnect.')).toBeTruthy();
+  act(() => onlineManager.setOnline(true));
+  await screen.findByText('Delivered');
+  expect(sent()).toMatchObject([{ writtenAfter: sampleMessage(1).createdAt }]);
+});
+
+test('a text that the server refuses keeps its words, and Edit brings them back', async () => {
+  await openThread({
+    onSend: () => [409, { error: { code: 'opted_out', message: 'They opted out.' } }],
+  });
+  send('Are you free at 6?');
+  await screen.findByText('Not sent. They opted out.');
+  fireEvent.press(screen.getByRole('button', { name: 'Edit' }));
+  await waitFor(() =>
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Are you free at 6?'),
+  );
+  expect(screen.queryByText('Not sent. They opted out.')).toBeNull();
+});
+
+test('it opens at the end, draws more as the reader nears the top, and opens links', async () => {
+  const older = Array.from({ length: 39 }, (_, index) => sampleMessage(39 - index));
+  await openThread({ items: [sampleMessage(40, { body: 'See maple.example.com' }), ...older] });
+  const list = screen.UNSAFE_getByType(ScrollView);
+  fireEvent(list, 'layout', { nativeEvent: { layout: { height: 600 } } });
+  fireEvent(list, 'contentSizeChange', 390, 3000);
+  fireEvent.scroll(list, { nativeEvent: { contentOffset: { y: 2400 } } });
+  expect(jest.mocked(ScrollView.prototype.scrollToEnd)).toHaveBeenCalled();
+  expect(screen.queryByText('Text 20')).toBeNull();
+
+  fireEvent.scroll(list, { nativeEvent: { contentOffset: { y: 100 } } });
+  await screen.findByText('Text 20');
+  expect(screen.getByRole('button', { name: 'Jump to the latest' })).toBeTruthy();
+  fireEvent.press(screen.getByRole('link', { name: 'maple.example.com' }));
+  expect(openURL).toHaveBeenCalledWith('https://maple.example.com');
+});
