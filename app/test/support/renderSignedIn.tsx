@@ -1,7 +1,7 @@
 import type { Account } from '@home-care-crm/core/accounts/types';
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { render, type RenderResult } from '@testing-library/react-native';
+import { cleanup, render, type RenderResult } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Provider } from 'react-redux';
 import { queryClient } from '../../src/services/query/queryClient';
@@ -12,8 +12,13 @@ import { PRIYA } from './account';
 
 jest.mock('expo-secure-store', () => ({ setItemAsync: () => Promise.resolve() }));
 
-// Clearing also stops the cache's timers, which would keep Jest from exiting.
-afterEach(() => queryClient.clear());
+// The cache's timers would keep Jest from exiting. Unmounting starts them, and clearing stops them.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({ queries, mutations: { ...mutations, gcTime: Infinity } });
+afterEach(() => {
+  cleanup();
+  queryClient.clear();
+});
 
 export function renderSignedIn(
   ui: ReactElement,

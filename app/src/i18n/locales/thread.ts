@@ -85,8 +85,6 @@ export const thread = bilingual({
       staff: 'Only staff can see this',
     },
     blocked: {
-      connect: 'Connect',
-      askAdmin: 'Ask an admin to do it.',
       addNumber: 'Add number',
       byStaff: 'Your team set this, and can lift it.',
       untilStart: 'Texts resume if they text START.',
@@ -209,8 +207,6 @@ export const thread = bilingual({
       staff: 'Solo la ve el equipo',
     },
     blocked: {
-      connect: 'Conectar',
-      askAdmin: 'Pídeselo a un administrador.',
       addNumber: 'Añadir número',
       byStaff: 'Lo marcó tu equipo y puede quitarlo.',
       untilStart: 'Se reanudan si escribe START.',

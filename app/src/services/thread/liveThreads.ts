@@ -54,11 +54,7 @@ function forgetThread({ id, mergedInto }: { id: string; mergedInto?: string }): 
 /** Keeps every cached thread in step with events, and the outbox moving. */
 export function followThreads(): () => void {
   const stops = [
-    onServerEvent('message:new', message => {
-      acceptMessage(message);
-      // The default reply follows the channel that was heard from last.
-      if (message.origin === 'contact') void refreshQueries(replyTargetsKey(message.threadId));
-    }),
+    onServerEvent('message:new', acceptMessage),
     onServerEvent('message:updated', acceptMessage),
     onServerEvent('message:status', status => changeTimeline(status.threadId, { status })),
     onServerEvent('message:removed', ({ id, threadId }) =>

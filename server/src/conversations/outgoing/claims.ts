@@ -6,6 +6,7 @@ import type { MessageRow } from '../../platform/database/tables/conversations';
 import { CLAIM_MS } from '../../platform/worker';
 import { changeBusiness } from '../../platform/writes';
 import { clearToSend } from './guard';
+import { bringForward } from './holds';
 import { advanceStatus } from './status';
 
 const MOST_PER_CLAIM = 50;
@@ -96,7 +97,8 @@ export async function claimDue(tx: Tx, inHand: ReadonlySet<string>): Promise<Mes
   await renewClaims(tx, inHand);
   const claimed: MessageRow[] = [];
   for (const reply of await dueReplies(tx)) {
-    const row = await claim(tx, reply);
+    const isScheduled = reply.origin === 'staff' && reply.sendAt !== null;
+    const row = await claim(tx, isScheduled ? await bringForward(tx, reply) : reply);
     if (row) claimed.push(row);
   }
   return [...claimed, ...(await claimPaced(tx))];

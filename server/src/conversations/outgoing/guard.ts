@@ -5,7 +5,7 @@ import { optOutsAmong } from '../../contacts/optOutRecords';
 import type { Tx } from '../../platform/context';
 import { getOwned } from '../../platform/database/owned';
 import type { MessageRow } from '../../platform/database/tables/conversations';
-import { reviseMessage } from '../timeline/append';
+import { holdReply } from './holds';
 import { advanceStatus } from './status';
 
 async function objectionTo(tx: Tx, message: MessageRow): Promise<FailureCode | null> {
@@ -27,7 +27,7 @@ async function objectionTo(tx: Tx, message: MessageRow): Promise<FailureCode | n
 export async function clearToSend(tx: Tx, message: MessageRow): Promise<boolean> {
   const failure = await objectionTo(tx, message);
   if (failure === 'number_changed' && message.origin === 'staff') {
-    await reviseMessage(tx, message, { holdReason: failure, dueAt: null, claimedAt: null });
+    await holdReply(tx, message, failure);
   } else if (failure) {
     await advanceStatus(tx, message, { status: 'failed', failure });
   }

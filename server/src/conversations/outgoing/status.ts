@@ -1,12 +1,10 @@
 import type { FailureCode } from '@home-care-crm/core/conversations/failures';
 import type { MessageStatus } from '@home-care-crm/core/conversations/message';
 import type { Tx } from '../../platform/context';
-import { getOwned } from '../../platform/database/owned';
 import type { MessageRow } from '../../platform/database/tables/conversations';
 import { statusChanged } from '../hooks';
-import { withdrawAnswer } from '../inbox/needsReply';
-import { saveThread } from '../inbox/threadStore';
 import { storeMessageChange } from '../timeline/append';
+import { flagUnsent } from './holds';
 
 export type Progress =
   | { status: 'sent' | 'delivered'; externalId?: string }
@@ -32,12 +30,6 @@ export async function storeStatus(
   return after;
 }
 
-async function showFailure(tx: Tx, reply: MessageRow): Promise<void> {
-  const thread = await getOwned(tx, 'threads', reply.threadId);
-  const waitingSince = await withdrawAnswer(tx, thread.id, reply.id);
-  await saveThread(tx, thread, { waitingSince, hasFailure: 1, status: 'open', snoozedUntil: null });
-}
-
 /** Moves a status forwards. A report that comes late or twice changes nothing. */
 export async function advanceStatus(
   tx: Tx,
@@ -57,6 +49,6 @@ export async function advanceStatus(
     holdReason: null,
     ...outcome,
   });
-  if (status === 'failed' && after.origin === 'staff') await showFailure(tx, after);
+  if (status === 'failed' && after.origin === 'staff') await flagUnsent(tx, after);
   return after;
 }

@@ -1,15 +1,20 @@
-import { pageQuerySchema } from '@home-care-crm/core/common/fields';
 import type { Message } from '@home-care-crm/core/conversations/message';
-import { noteSchema, replySchema } from '@home-care-crm/core/conversations/messageSchemas';
+import {
+  noteSchema,
+  replySchema,
+  timelineQuerySchema,
+} from '@home-care-crm/core/conversations/messageSchemas';
 import type { ReplyTarget } from '@home-care-crm/core/conversations/replyTargets';
 import type { Tx } from '../../platform/context';
 import { getBusiness, getOwned } from '../../platform/database/owned';
-import { newestFirst, readPage, wholeList } from '../../platform/database/paging';
+import { wholeList } from '../../platform/database/paging';
 import type { MessageRow } from '../../platform/database/tables/conversations';
 import { route, type Route, type RouteCall, type SignedInCall } from '../../platform/http/route';
 import { retryMessage } from '../outgoing/queue';
-import { appendMessage, authorColumns } from '../timeline/append';
-import { presentMessage, presentMessages } from '../timeline/present';
+import { presentMessage } from '../timeline/present';
+import { readTimeline } from '../timeline/readTimeline';
+import { addNote } from './addNote';
+import { discardReply, releaseReply } from './decisions';
 import { findByClientId, sendReply } from './sendReply';
 import { replyTargets } from './targets';
 
@@ -31,13 +36,9 @@ export const replyRoutes: Route[] = [
     url: '/threads/:id/messages',
     access: 'staff',
     summary: "A page of a thread's timeline, newest first",
-    query: pageQuerySchema,
-    async handle(call) {
-      const { id } = await getOwned(call, 'threads', call.params.id);
-      const timeline = call.db.selectFrom('messages').selectAll().where('threadId', '=', id);
-      const page = await readPage(timeline, newestFirst('createdAt'), call.query);
-      return { ...page, items: await presentMessages(call.db, page.items) };
-    },
+    query: timelineQuerySchema,
+    handle: async call =>
+      readTimeline(call, (await getOwned(call, 'threads', call.params.id)).id, call.query),
   }),
   route({
     method: 'GET',
@@ -74,15 +75,26 @@ export const replyRoutes: Route[] = [
   }),
   route({
     method: 'POST',
+    url: '/messages/:id/release',
+    access: 'staff',
+    summary: 'Send a scheduled or held reply now',
+    status: 200,
+    handle: ({ write, params }) =>
+      write(async tx => presentMessage(tx.db, await releaseReply(tx, params.id))),
+  }),
+  route({
+    method: 'DELETE',
+    url: '/messages/:id',
+    access: 'staff',
+    summary: 'Discard a scheduled or held reply',
+    handle: ({ write, params }) => write(tx => discardReply(tx, params.id)),
+  }),
+  route({
+    method: 'POST',
     url: '/threads/:id/notes',
     access: 'staff',
     summary: 'Add a note that only staff see',
     body: noteSchema,
-    handle: call =>
-      createOnce(call, async tx => {
-        const { id: threadId } = await getOwned(tx, 'threads', call.params.id);
-        const note = { ...call.body, ...authorColumns(call.actor), threadId };
-        return appendMessage(tx, { ...note, kind: 'note', origin: 'staff' });
-      }),
+    handle: call => createOnce(call, tx => addNote(tx, call.actor, call.params.id, call.body)),
   }),
 ];

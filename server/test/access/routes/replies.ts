@@ -1,6 +1,13 @@
-import { STAFF, type RouteCases } from '../routeCase';
+import type { SavedReply } from '@home-care-crm/core/conversations/savedReplies';
+import { STAFF, type Attempt, type Neighbour, type RouteCases } from '../routeCase';
 
 const TEXT = { clientId: 'trespass', channel: 'sms', body: 'Hello' };
+const SAVED = { title: 'Thanks', body: 'Thank you!' };
+
+async function theirSavedReply({ api }: Neighbour): Promise<Attempt> {
+  const { id } = await api.post<SavedReply>('/saved-replies', SAVED);
+  return { path: `/saved-replies/${id}` };
+}
 
 export const cases: RouteCases = {
   'GET /threads/:id/messages': {
@@ -23,6 +30,24 @@ export const cases: RouteCases = {
         { contactId: thread.contactId },
         { threadId: own.thread.id, identityId: message.identityId },
       ].map(ids => ({ path: '/messages', body: { ...TEXT, ...ids } })),
+  },
+  'GET /saved-replies': STAFF,
+  'POST /saved-replies': STAFF,
+  'PATCH /saved-replies/:id': {
+    ...STAFF,
+    trespass: async neighbour => [{ ...(await theirSavedReply(neighbour)), body: SAVED }],
+  },
+  'DELETE /saved-replies/:id': {
+    ...STAFF,
+    trespass: async neighbour => [await theirSavedReply(neighbour)],
+  },
+  'POST /messages/:id/release': {
+    ...STAFF,
+    trespass: ({ message }) => [{ path: `/messages/${message.id}/release` }],
+  },
+  'DELETE /messages/:id': {
+    ...STAFF,
+    trespass: ({ message }) => [{ path: `/messages/${message.id}` }],
   },
   'POST /messages/:id/retry': {
     ...STAFF,

@@ -4,11 +4,11 @@ import { openURL } from 'expo-linking';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlaceCall } from '../../../hooks/calls/usePlaceCall';
-import { useAccount } from '../../../hooks/useAccount';
 import { say } from '../../../i18n/language';
 import { openScreen } from '../../../navigation/navigate';
 import { Notice } from '../../common/Notice';
 import { toastError } from '../../common/Toasts';
+import { ConnectNumberPrompt } from '../../numbers/ConnectNumberPrompt';
 
 interface BlockNoticeProps {
   block: ReplyBlock;
@@ -25,21 +25,16 @@ interface WayOut {
 /** Why no reply can go this way, and what to do instead. */
 export function BlockNotice({ block, contact, url }: BlockNoticeProps): ReactElement {
   const { t } = useTranslation();
-  const { user } = useAccount();
   const placeCall = usePlaceCall();
   const contactId = contact.id;
 
-  const connect = {
-    label: t('thread.blocked.connect'),
-    onPress: () => openScreen('BusinessNumber'),
-  };
+  if (block === 'no_business_number') return <ConnectNumberPrompt compact />;
+
   const edit = (label: string): WayOut['action'] => ({
     label,
     onPress: () => openScreen('ContactForm', { contactId }),
   });
-  const waysOut: Record<ReplyBlock, WayOut> = {
-    no_business_number:
-      user.role === 'admin' ? { action: connect } : { advice: t('thread.blocked.askAdmin') },
+  const waysOut: Record<typeof block, WayOut> = {
     no_phone: { action: edit(t('thread.blocked.addNumber')) },
     opted_out:
       contact.optOutBy === 'staff'

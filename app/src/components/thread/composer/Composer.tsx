@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useComposer } from '../../../hooks/thread/useComposer';
 import { useComposerFocus } from '../../../hooks/thread/useComposerFocus';
+import { useDraftFiles } from '../../../hooks/thread/useDraftFiles';
 import { useExposedNames } from '../../../hooks/thread/useExposedNames';
 import { useMentionPicker } from '../../../hooks/thread/useMentionPicker';
 import { useTyping } from '../../../hooks/thread/useTyping';
 import { useAccount } from '../../../hooks/useAccount';
 import { useLayout } from '../../../hooks/useLayout';
+import { DraftFiles } from '../../attachments/DraftFiles';
 import { AppText } from '../../common/AppText';
 import { askToConfirm } from '../../common/Confirm';
 import { ComposerFrame } from './ComposerFrame';
@@ -28,6 +30,7 @@ export function Composer({ thread, compose }: { thread: Thread; compose?: 'sms' 
   const composer = useComposer(thread);
   const { draft, isNote, isOpen, target } = composer;
   const { input, focus } = useComposerFocus(composer, compose);
+  const uploads = useDraftFiles(composer);
   const exposed = useExposedNames(thread.contact, composer);
   const { typing, noteKeystroke } = useTyping(isNote ? '' : draft.body);
   const [cursor, setCursor] = useState(Infinity);
@@ -41,7 +44,7 @@ export function Composer({ thread, compose }: { thread: Thread; compose?: 'sms' 
   const mentions = useMentionPicker(isNote ? draft.body : '', cursor, write);
 
   async function send(sendAt?: IsoTime): Promise<void> {
-    if (!composer.canSend) return;
+    if (!composer.canSend || uploads.busy) return;
     const warning = {
       title: t('thread.public.confirmTitle'),
       message: t('thread.public.names', { names: exposed.join(', ') }),
@@ -91,10 +94,17 @@ export function Composer({ thread, compose }: { thread: Thread; compose?: 'sms' 
           onCursor={setCursor}
           onKey={onKey}
         />
+        <DraftFiles
+          attachments={draft.attachments}
+          uploads={uploads}
+          onRemove={id =>
+            composer.edit({ attachments: draft.attachments.filter(file => file.id !== id) })
+          }
+        />
         <ToolRow
           contact={thread.contact}
           composer={composer}
-          attachButton={null}
+          uploads={uploads}
           counter={isWide && counter}
           onInsert={text => write(`${draft.body.trimEnd()} ${text}`.trimStart())}
           onSend={sendAt => void send(sendAt)}

@@ -2,9 +2,12 @@ import { CHANNEL_TRAITS } from '@home-care-crm/core/conversations/channels';
 import type { Thread } from '@home-care-crm/core/conversations/thread';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { focusComposer } from '../../../hooks/thread/composerFocus';
 import type { ComposerState } from '../../../hooks/thread/useComposer';
 import { formatNumber } from '../../../i18n/formats';
+import { VisitorLeftNotice } from '../../chat/VisitorLeftNotice';
 import { Notice } from '../../common/Notice';
+import { TextLineNotice } from '../../numbers/TextLineNotice';
 import { BlockNotice } from './BlockNotice';
 
 interface ComposerNoticesProps {
@@ -24,6 +27,10 @@ export function ComposerNotices({ thread, composer, exposed }: ComposerNoticesPr
   const isPublic = target && CHANNEL_TRAITS[target.channel].isPublic;
   return (
     <>
+      {target?.phone && <TextLineNotice />}
+      {target?.channel === 'chat' && (
+        <VisitorLeftNotice thread={thread} onText={() => focusComposer({ channel: 'sms' })} />
+      )}
       {isPublic && exposed.length === 0 && <Notice icon="earth" text={t('thread.public.notice')} />}
       {exposed.length > 0 && (
         <Notice tone="warning" text={t('thread.public.names', { names: exposed.join(', ') })} />

@@ -3,18 +3,20 @@ import type { Contact } from '@home-care-crm/core/contacts/types';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { FileUploads } from '../../../hooks/attachments/useFileUploads';
 import type { ComposerState } from '../../../hooks/thread/useComposer';
 import { useLayout } from '../../../hooks/useLayout';
+import { AttachButton } from '../../attachments/AttachButton';
 import { Button } from '../../common/Button';
 import { IconButton } from '../../common/IconButton';
-import { SnoozeSheet } from '../../inbox/SnoozeSheet';
+import { LaterSheet } from '../../common/LaterSheet';
 import { DestinationPicker } from './DestinationPicker';
 import { SavedRepliesSheet } from './SavedRepliesSheet';
 
 interface ToolRowProps {
   contact: Contact;
   composer: ComposerState;
-  attachButton: ReactNode;
+  uploads: FileUploads;
   counter: ReactNode;
   onInsert: (text: string) => void;
   onSend: (sendAt?: IsoTime) => void;
@@ -23,12 +25,13 @@ interface ToolRowProps {
 export function ToolRow({
   contact,
   composer,
-  attachButton,
+  uploads,
   counter,
   onInsert,
   onSend,
 }: ToolRowProps): ReactElement {
-  const { isNote, isOpen, canSend, draft } = composer;
+  const { isNote, isOpen, target, draft } = composer;
+  const canSend = composer.canSend && !uploads.busy;
   const { t } = useTranslation();
   const { isDesk } = useLayout();
   const [sheet, setSheet] = useState<'saved' | 'later' | null>(null);
@@ -43,7 +46,7 @@ export function ToolRow({
   return (
     <View className="flex-row items-center pb-1.5 pl-2 pr-1.5">
       <DestinationPicker composer={composer} />
-      {attachButton}
+      {(isNote || target?.carriesFiles) && <AttachButton uploads={uploads} disabled={!isOpen} />}
       {isNote ? (
         <IconButton
           variant="bare"
@@ -79,7 +82,15 @@ export function ToolRow({
           onClose={close}
         />
       )}
-      {sheet === 'later' && <SnoozeSheet onSnooze={onSend} onClose={close} />}
+      {sheet === 'later' && (
+        <LaterSheet
+          title={t('thread.later.title')}
+          hint={t('thread.later.hint')}
+          confirmLabel={t('thread.later.confirm')}
+          onChoose={onSend}
+          onClose={close}
+        />
+      )}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { usePlaceCall } from '../../../hooks/calls/usePlaceCall';
 import { focusComposer } from '../../../hooks/thread/composerFocus';
 import { useOnline } from '../../../hooks/useOnline';
 import { formatDuration, formatTime } from '../../../i18n/formats';
+import { MessageFiles } from '../../attachments/MessageFiles';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
 import { ItemCard } from './ItemCard';
@@ -67,6 +68,7 @@ export function CallCard({ call, message }: ItemProps & { call: Call }): ReactEl
           </View>
         )}
       </View>
+      {message.attachments.length > 0 && <MessageFiles attachments={message.attachments} />}
     </ItemCard>
   );
 }

@@ -1,9 +1,11 @@
 import { formatPhone } from '@home-care-crm/core/contacts/phone';
+import type { Message } from '@home-care-crm/core/conversations/message';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../../hooks/useAccount';
 import { formatTime } from '../../../i18n/formats';
+import { MessageFiles } from '../../attachments/MessageFiles';
 import { AppText } from '../../common/AppText';
 import { Avatar } from '../../common/Avatar';
 import { CHANNEL_ICONS } from '../../common/channelIcons';
@@ -17,6 +19,12 @@ const VOICES = {
   agency: { ground: 'bg-staff', avatar: 'tint', pill: 'tint' },
   note: { ground: 'bg-note', avatar: 'warning', pill: 'warning' },
 } as const;
+
+function Words({ body, kind, origin }: Message): ReactElement {
+  // A tap on an invitation's link would count as the family's own.
+  if (origin === 'invite') return <AppText selectable>{body}</AppText>;
+  return kind === 'note' ? <NoteText text={body} /> : <LinkedText text={body} />;
+}
 
 export function MessageRow(item: ItemProps): ReactElement {
   const { message, continues, contactName, mainPhone } = item;
@@ -58,7 +66,8 @@ export function MessageRow(item: ItemProps): ReactElement {
             </AppText>
           </View>
         )}
-        {body !== '' && (channel ? <LinkedText text={body} /> : <NoteText text={body} />)}
+        {body !== '' && <Words {...message} />}
+        {message.attachments.length > 0 && <MessageFiles attachments={message.attachments} />}
         {!isInbound && <DeliveryLine {...item} />}
       </View>
     </View>

@@ -8,4 +8,6 @@ export const createReplyTables: SchemaStep = t => [
     "body" text not null
   )`,
   `create index "savedRepliesByTitle" on "savedReplies" ("businessId", "sortKey", "id")`,
+  `create index "repliesWaiting" on "messages" ("threadId", "id")
+    where "origin" = 'staff' and "status" = 'queued'`,
 ];
