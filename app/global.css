@@ -11,6 +11,11 @@ body textarea {
     -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, Helvetica, Arial, sans-serif;
 }
 
+body input::placeholder,
+body textarea::placeholder {
+  color: theme('colors.quiet');
+}
+
 body :focus-visible {
   outline: 2px solid theme('colors.primary');
   outline-offset: 2px;
