@@ -16,7 +16,9 @@ async function start(script: HTMLScriptElement): Promise<void> {
 
   const host = document.body.appendChild(document.createElement(TAG));
   const visit = new ChatVisit(api, memory, memory.get('language') ?? preferredLanguage(language));
-  mountChatBox(host, { site, visit, memory, fillsPage: layout === 'page' });
+  const fillsPage = layout === 'page';
+  if (fillsPage) document.title = site.name;
+  mountChatBox(host, { site, visit, memory, fillsPage });
   visit.resume();
 }
 

@@ -42,7 +42,6 @@ export interface VisitorMessage {
 
 /** The visitor of a thread's latest chat, for staff. */
 export interface VisitorPresence {
-  identityId: string;
   present: boolean;
   lastSeenAt: IsoTime;
   /** What they typed, which proves nothing. */

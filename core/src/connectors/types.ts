@@ -11,7 +11,7 @@ export interface Connector {
   channels: ConnectorChannel[];
   /** Without one, its channels are read-only. */
   replyUrl: string | null;
-  /** All of the business number's texts leave through it, not only those with pictures. */
+  /** The business number's texts leave through it instead of the carrier's line. */
   carriesTexts: boolean;
   /** Where its bridge posts events. */
   eventsUrl: string;
