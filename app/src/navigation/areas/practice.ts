@@ -1,5 +1,4 @@
-import type { Area } from '../area';
-import { UnbuiltScreen } from '../UnbuiltScreen';
+import { lazyScreen, type Area } from '../area';
 
 declare module '../routes' {
   interface StackRoutes {
@@ -9,6 +8,22 @@ declare module '../routes' {
 
 export const practiceArea: Area = {
   screens: {
-    PracticePhone: { component: UnbuiltScreen, path: 'practice', access: 'admin' },
+    PracticePhone: {
+      component: lazyScreen(
+        () => import('../../screens/practice/PracticePhoneScreen'),
+        'PracticePhoneScreen',
+      ),
+      path: 'practice',
+      access: 'admin',
+    },
   },
+  menuRows: [
+    {
+      route: 'PracticePhone',
+      label: 'practice.title',
+      icon: 'cellphone-message',
+      order: 130,
+      shownWhen: ({ business }) => business.line === 'practice',
+    },
+  ],
 };
