@@ -151,7 +151,7 @@ test("a connector carries a real number's texts, pictures and STOP included", as
   await expect(agency.api.patch(path, { carriesTexts: true })).rejects.toThrow('no_real_number');
   expect(await refusalOf(bridge.post('message.received', text))).toBe('422 no_real_number');
 
-  await server.ctx.write(agency.business.id, tx => giveNumber(tx, '+12025550150'));
+  await giveNumber(server.ctx.db, '+12025550150', agency.admin.email);
   await agency.api.post('/business/number', { number: '+12025550150' });
   for (const fileId of text.files) await bridge.upload(fileId, 'rash.png', PNG);
   expect(await refusalOf(bridge.upload('p1', 'rash.png', PNG))).toBe('409 replayed');
