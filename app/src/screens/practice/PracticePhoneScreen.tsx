@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { PracticeCalls } from '../../components/calls/PracticeCalls';
 import { Card, Section } from '../../components/common/Card';
 import { DetailScreen } from '../../components/common/DetailScreen';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -37,13 +38,14 @@ function PracticeDesk(): ReactElement {
   const isInView = latest?.channel === persona.channel && latest.to === addressOfPersona(persona);
   if (isInView && seenId !== latest.id) setSeenId(latest.id);
   const alerts = (
-    <>
+    <View className="gap-2 px-2 pt-2">
+      <PracticeCalls />
       {!isDesk && latest && latest.id !== seenId && (
-        <Card role="status" className="m-2 overflow-hidden border border-line">
+        <Card role="status" className="overflow-hidden border border-line">
           <SentList items={[latest]} onOpen={open} />
         </Card>
       )}
-    </>
+    </View>
   );
 
   return (
