@@ -10,6 +10,7 @@ import { withServiceRoutes } from './platform/http/serviceRoutes';
 import { jobRunner } from './platform/jobs/runner';
 import type { Stop } from './platform/leases';
 import { shareEventsAcrossServers } from './platform/realtime/publish';
+import type { SocketEvent } from './platform/realtime/socketEvent';
 import { serveStaffSockets } from './platform/realtime/staffSockets';
 import { SUBJECTS } from './subjects';
 
@@ -17,6 +18,7 @@ export interface RunningServer {
   url: string;
   ctx: Context;
   routes: Route[];
+  socketEvents: SocketEvent[];
   close(): Promise<void>;
 }
 
@@ -60,7 +62,7 @@ export async function startServer(options: ContextOptions): Promise<RunningServe
     ctx.origin = ctx.settings.publicUrl ?? url;
     for (const subject of SUBJECTS) stops.push(await subject.start?.(ctx));
     stops.push(jobRunner(ctx).start(SUBJECTS.flatMap(subject => subject.jobs ?? [])));
-    return { url, ctx, routes, close };
+    return { url, ctx, routes, socketEvents, close };
   } catch (error) {
     await close();
     throw error;

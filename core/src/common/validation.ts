@@ -34,11 +34,22 @@ function describe({ errors, type, params = {} }: ValidationError): Phrase {
   }
 }
 
+const DEEPEST = 8;
+
+/** yup throws on a key that objects inherit, such as `toString`, and on very deep nesting. */
+function plainData(value: unknown, depth = 0): unknown {
+  if (typeof value !== 'object' || value === null || value instanceof Date) return value;
+  if (depth > DEEPEST) return null;
+  if (Array.isArray(value)) return value.map(item => plainData(item, depth + 1));
+  const own = Object.entries(value).filter(([key]) => !(key in Object.prototype));
+  return Object.fromEntries(own.map(([key, inner]) => [key, plainData(inner, depth + 1)]));
+}
+
 /** Checks a form or a request. A schema may give a `Phrase` wherever yup takes a message. */
 export function check<Value>(schema: Schema<Value>, input: unknown): Checked<Value> {
   try {
     return {
-      value: schema.validateSync(input, {
+      value: schema.validateSync(plainData(input), {
         abortEarly: false,
         stripUnknown: true,
         disableStackTrace: true,

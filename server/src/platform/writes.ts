@@ -43,7 +43,10 @@ async function runWrite(ctx: Context, commit: Commit, write: Write): Promise<voi
     commit.events.push(...events);
     commit.effects.push(...effects, () => write.resolve(result));
   } catch (error) {
-    await sql`rollback to savepoint write`.execute(db);
+    // A full disk or a lost connection ends the whole transaction, and is then the error to report.
+    await sql`rollback to savepoint write`.execute(db).catch(() => {
+      throw error;
+    });
     commit.effects.push(() => write.reject(error));
   }
   await sql`release savepoint write`.execute(db);

@@ -25,8 +25,20 @@ function openFile(dataDir: string): Sqlite.Database {
   return database;
 }
 
-/** Takes the write lock at once, so that another process makes it wait instead of fail. */
 class ImmediateDriver extends SqliteDriver {
+  constructor(
+    database: SqliteDatabase,
+    private readonly file: Sqlite.Database,
+  ) {
+    super({ database });
+  }
+
+  /** On a full disk SQLite has rolled back by itself. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.file.inTransaction) await super.rollbackTransaction(connection);
+  }
+
+  /** Takes the write lock at once, so that another process makes it wait instead of fail. */
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
@@ -53,7 +65,7 @@ export function sqliteDialect(dataDir: string): Dialect {
     close: () => file.close(),
   };
   return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new ImmediateDriver({ database }),
+    createDriver: () => new ImmediateDriver(database, file),
     createAdapter: () => new TransactionalAdapter(),
   });
 }

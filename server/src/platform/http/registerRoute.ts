@@ -57,7 +57,7 @@ async function serve(
     reply,
     params,
     language: languageOf(request),
-    query: route.query && checked(route.query, { ...(request.query as object) }),
+    query: route.query && checked(route.query, request.query),
     body: route.body && checked(route.body, request.body ?? {}),
   };
   const status = route.status ?? (route.method === 'POST' ? 201 : 200);

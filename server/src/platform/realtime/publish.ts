@@ -1,3 +1,4 @@
+import type { Pool } from 'pg';
 import type { Context } from '../context';
 import { businessRoom } from './rooms';
 
@@ -17,6 +18,17 @@ export function publishEvents(ctx: Context, businessId: string, events: Publishe
   if (ctx.pool) ctx.io.serverSideEmit(BETWEEN_SERVERS, businessId, events);
 }
 
+/** The adapter never gives back a connection that it lost, which would drain the pool. */
+function returningLostClients(pool: Pool): Pool {
+  return {
+    query: pool.query.bind(pool),
+    async connect() {
+      const client = await pool.connect();
+      return client.once('end', () => client.release(true));
+    },
+  } as Pool;
+}
+
 /** On PostgreSQL, carries events to the sockets of the other servers. */
 export async function shareEventsAcrossServers(ctx: Context): Promise<void> {
   const { pool, io, log } = ctx;
@@ -24,7 +36,7 @@ export async function shareEventsAcrossServers(ctx: Context): Promise<void> {
   const { createAdapter } = await import('@socket.io/postgres-adapter');
   const { rows } = await pool.query<{ name: string }>('select current_schema() as name');
   io.adapter(
-    createAdapter(pool, {
+    createAdapter(returningLostClients(pool), {
       // Notifications reach the whole database, which may hold other installations.
       channelPrefix: rows[0]?.name,
       tableName: 'large_events',
