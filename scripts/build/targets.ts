@@ -20,6 +20,8 @@ async function buildServer(output: string): Promise<void> {
     entry: 'server/src/cli.ts',
     outDir: output,
     target: 'node20.19',
+    // Each of these is dozens or hundreds of modules, which Node.js is slow to load one by one.
+    deps: { alwaysBundle: [/^(@date-fns\/tz|date-fns|jose|kysely|libphonenumber-js|uuid)(\/|$)/] },
     fixedExtension: false,
     dts: false,
     logLevel: 'error',
