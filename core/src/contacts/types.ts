@@ -37,3 +37,10 @@ export interface Identity {
   sourceName: string | null;
   displayName: string | null;
 }
+
+export interface ContactDetail extends Contact {
+  /** In E.164. */
+  otherPhones: string[];
+  /** Their chats, social accounts and review profiles. */
+  accounts: Identity[];
+}

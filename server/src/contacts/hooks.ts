@@ -12,3 +12,6 @@ export const contactDeleting = defineHook<ContactRow>();
 
 /** Each subject moves its own records to `kept`, before `folded` is deleted. */
 export const contactsMerging = defineHook<{ kept: ContactRow; folded: ContactRow }>();
+
+/** The identity and its messages have just moved from one contact to a new one. */
+export const identitySplit = defineHook<{ from: ContactRow; to: ContactRow; identityId: string }>();

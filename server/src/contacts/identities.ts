@@ -1,3 +1,4 @@
+import { inBatches } from '../platform/database/batches';
 import type { Db } from '../platform/database/db';
 import type { BusinessScope } from '../platform/database/owned';
 import type { ContactRow, IdentityRow } from '../platform/database/tables/contacts';
@@ -44,7 +45,44 @@ export function identitiesOf(db: Db, contactId: string): Promise<IdentityRow[]> 
     .execute();
 }
 
-export async function numbersOf(db: Db, contactId: string): Promise<string[]> {
-  const identities = await identitiesOf(db, contactId);
+export function numbersAmong(identities: IdentityKey[]): string[] {
   return identities.filter(({ kind }) => kind === 'phone').map(({ address }) => address);
+}
+
+export async function numbersOf(db: Db, contactId: string): Promise<string[]> {
+  return numbersAmong(await identitiesOf(db, contactId));
+}
+
+/** Each contact's identities. Give it a batch of ids at most. */
+export async function identitiesByContact(
+  db: Db,
+  contactIds: string[],
+): Promise<Map<string, IdentityRow[]>> {
+  const found = new Map(contactIds.map(id => [id, [] as IdentityRow[]]));
+  if (found.size === 0) return found;
+  const rows = await db
+    .selectFrom('identities')
+    .selectAll()
+    .where('contactId', 'in', contactIds)
+    .orderBy('id')
+    .execute();
+  for (const row of rows) found.get(row.contactId)?.push(row);
+  return found;
+}
+
+/** The identities of those numbers that someone holds. */
+export async function findNumbers(
+  { db, businessId }: BusinessScope,
+  phones: string[],
+): Promise<IdentityRow[]> {
+  const found: IdentityRow[] = [];
+  for (const batch of inBatches(phones)) {
+    const held = db
+      .selectFrom('identities')
+      .selectAll()
+      .where(eb => eb.and({ businessId, kind: 'phone', source: '' }))
+      .where('address', 'in', batch);
+    found.push(...(await held.execute()));
+  }
+  return found;
 }

@@ -1,7 +1,9 @@
-import type { Contact } from '@home-care-crm/core/contacts/types';
+import type { Contact, ContactDetail, Identity } from '@home-care-crm/core/contacts/types';
 import { isoTime } from '../platform/clock';
-import type { ContactRow } from '../platform/database/tables/contacts';
+import type { Db } from '../platform/database/db';
+import type { ContactRow, IdentityRow } from '../platform/database/tables/contacts';
 import { fromJson } from '../platform/database/tables/values';
+import { identitiesOf, numbersAmong } from './identities';
 
 export function presentContact(row: ContactRow): Contact {
   return {
@@ -20,4 +22,20 @@ export function presentContact(row: ContactRow): Contact {
     practice: row.practice === 1,
     createdAt: isoTime(row.createdAt),
   };
+}
+
+function presentAccount({ id, kind, address, sourceName, displayName }: IdentityRow): Identity {
+  return { id, kind, address, sourceName, displayName };
+}
+
+export function withIdentities(row: ContactRow, identities: IdentityRow[]): ContactDetail {
+  return {
+    ...presentContact(row),
+    otherPhones: numbersAmong(identities).filter(number => number !== row.phone),
+    accounts: identities.filter(({ kind }) => kind !== 'phone').map(presentAccount),
+  };
+}
+
+export async function presentDetail(db: Db, row: ContactRow): Promise<ContactDetail> {
+  return withIdentities(row, await identitiesOf(db, row.id));
 }

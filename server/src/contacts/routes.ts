@@ -2,12 +2,13 @@ import { textField } from '@home-care-crm/core/common/fields';
 import { contactQuerySchema, contactSchema } from '@home-care-crm/core/contacts/schemas';
 import { object } from 'yup';
 import { getOwned } from '../platform/database/owned';
-import { mapPage, readPage, type PageOrder } from '../platform/database/paging';
+import { mapPage, readPage, wholeList, type PageOrder } from '../platform/database/paging';
 import { route, type Route } from '../platform/http/route';
 import { contactMatcher } from '../search/findContacts';
 import { addContact, editContact, requirePhone } from './edit';
-import { presentContact } from './present';
+import { presentContact, presentDetail } from './present';
 import { contactForNumber, deleteContact } from './store';
+import { tagMatcher, tagsInUse } from './tags';
 
 export const BY_NAME: PageOrder<{ sortName: string; id: string }, 'sortName' | 'contacts.id'> = {
   columns: ['sortName', 'contacts.id'],
@@ -24,12 +25,13 @@ export const contactRoutes: Route[] = [
     summary: 'List or search contacts, by name',
     query: contactQuerySchema,
     async handle(call) {
-      const { q, type } = call.query;
-      const matches = await contactMatcher(call, q);
+      const { q, type, tag } = call.query;
+      const matchers = tag ? [await tagMatcher(call, tag)] : [];
+      if (q || !tag) matchers.push(await contactMatcher(call, q));
       const contacts = call.db
         .selectFrom('contacts')
         .selectAll()
-        .where(matches('contacts.id', 'contacts.businessId'))
+        .where(eb => eb.and(matchers.map(meets => meets('contacts.id', 'contacts.businessId'))))
         .where(eb => eb.and({ type }));
       return mapPage(await readPage(contacts, BY_NAME, call.query), presentContact);
     },
@@ -40,7 +42,8 @@ export const contactRoutes: Route[] = [
     access: 'staff',
     summary: 'Add a contact',
     body: contactSchema,
-    handle: ({ write, body }) => write(tx => addContact(tx, body)).then(presentContact),
+    handle: ({ write, body }) =>
+      write(async tx => presentDetail(tx.db, await addContact(tx, body))),
   }),
   route({
     method: 'POST',
@@ -56,10 +59,17 @@ export const contactRoutes: Route[] = [
   }),
   route({
     method: 'GET',
+    url: '/contacts/tags',
+    access: 'staff',
+    summary: 'The tags in use, in alphabetical order',
+    handle: call => tagsInUse(call).then(wholeList),
+  }),
+  route({
+    method: 'GET',
     url: '/contacts/:id',
     access: 'staff',
     summary: 'One contact',
-    handle: call => getOwned(call, 'contacts', call.params.id).then(presentContact),
+    handle: async call => presentDetail(call.db, await getOwned(call, 'contacts', call.params.id)),
   }),
   route({
     method: 'PATCH',
@@ -68,9 +78,10 @@ export const contactRoutes: Route[] = [
     summary: 'Change a contact',
     body: contactSchema,
     handle: ({ write, params, body }) =>
-      write(async tx => editContact(tx, await getOwned(tx, 'contacts', params.id), body)).then(
-        presentContact,
-      ),
+      write(async tx => {
+        const contact = await getOwned(tx, 'contacts', params.id);
+        return presentDetail(tx.db, await editContact(tx, contact, body));
+      }),
   }),
   route({
     method: 'DELETE',

@@ -1,5 +1,6 @@
 import { fold } from '@home-care-crm/core/common/words';
 import type { ContactInput } from '@home-care-crm/core/contacts/schemas';
+import { distinctTags } from '@home-care-crm/core/contacts/tags';
 import type { Tx } from '../platform/context';
 import { inBatches } from '../platform/database/batches';
 import { getOwned } from '../platform/database/owned';
@@ -7,10 +8,17 @@ import type { ContactRow, IdentityRow } from '../platform/database/tables/contac
 import { flag, toJson } from '../platform/database/tables/values';
 import { newId } from '../platform/ids';
 import { contactChanged, contactDeleting, contactsCreated } from './hooks';
-import { findIdentity, identityRow, phoneKey, type IdentityDraft } from './identities';
+import {
+  findIdentity,
+  identityRow,
+  numbersAmong,
+  phoneKey,
+  type IdentityDraft,
+} from './identities';
 import { optOutsAmong, strongestAuthor } from './optOutRecords';
 
-export interface ContactDraft extends Omit<ContactInput, 'smsOptOut'> {
+export interface ContactDraft extends Omit<ContactInput, 'smsOptOut' | 'otherPhones'> {
+  id?: string;
   practice?: boolean;
   /** All of them, the main number included. They must be free. */
   identities: IdentityDraft[];
@@ -28,14 +36,14 @@ export function nameColumns(
 
 function contactRow(tx: Tx, draft: ContactDraft): ContactRow {
   return {
-    id: newId(),
+    id: draft.id ?? newId(),
     businessId: tx.businessId,
     threadId: newId(),
     ...nameColumns(draft.name, draft.phone ?? draft.email ?? '?'),
     phone: draft.phone ?? null,
     email: draft.email ?? null,
     type: draft.type ?? 'other',
-    tags: toJson([...new Set(draft.tags)]),
+    tags: toJson(distinctTags(draft.tags ?? [])),
     optOutBy: null,
     language: draft.language ?? 'en',
     practice: flag(draft.practice ?? false),
@@ -43,8 +51,7 @@ function contactRow(tx: Tx, draft: ContactDraft): ContactRow {
   };
 }
 
-const numbersIn = ({ identities }: ContactDraft): string[] =>
-  identities.filter(({ kind }) => kind === 'phone').map(({ address }) => address);
+const numbersIn = ({ identities }: ContactDraft): string[] => numbersAmong(identities);
 
 export async function createContacts(tx: Tx, drafts: ContactDraft[]): Promise<ContactRow[]> {
   const optOuts = await optOutsAmong(tx, drafts.flatMap(numbersIn));

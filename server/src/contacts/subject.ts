@@ -1,4 +1,10 @@
 import type { Subject } from '../platform/subject';
+import { circleRoutes } from './circle/routes';
+import { mergeRoutes } from './merge/routes';
 import { contactRoutes } from './routes';
+import { tagIndexing } from './tags';
 
-export const contactsSubject: Subject = { routes: contactRoutes };
+export const contactsSubject: Subject = {
+  routes: [...contactRoutes, ...circleRoutes, ...mergeRoutes],
+  reactions: tagIndexing,
+};

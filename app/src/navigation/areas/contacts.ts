@@ -1,17 +1,32 @@
-import type { Area } from '../area';
-import { UnbuiltScreen } from '../UnbuiltScreen';
+import { ContactScreen } from '../../screens/contacts/ContactScreen';
+import { ContactsScreen } from '../../screens/contacts/ContactsScreen';
+import { lazyScreen, type Area } from '../area';
 
 declare module '../routes' {
   interface StackRoutes {
     Contact: { contactId: string };
     ContactForm: { contactId?: string; phone?: string } | undefined;
+    ImportContacts: undefined;
   }
 }
 
 export const contactsArea: Area = {
   screens: {
-    Contacts: { component: UnbuiltScreen, path: 'contacts' },
-    Contact: { component: UnbuiltScreen, path: 'contacts/:contactId' },
-    ContactForm: { component: UnbuiltScreen, path: 'contact-form/:contactId?' },
+    Contacts: { component: ContactsScreen, path: 'contacts' },
+    Contact: { component: ContactScreen, path: 'contacts/:contactId' },
+    ContactForm: {
+      component: lazyScreen(
+        () => import('../../screens/contacts/ContactFormScreen'),
+        'ContactFormScreen',
+      ),
+      path: 'contact-form/:contactId?',
+    },
+    ImportContacts: {
+      component: lazyScreen(
+        () => import('../../screens/contacts/ImportContactsScreen'),
+        'ImportContactsScreen',
+      ),
+      path: 'import-contacts',
+    },
   },
 };

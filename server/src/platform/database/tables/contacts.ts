@@ -1,4 +1,5 @@
 import type { Language } from '@home-care-crm/core/common/language';
+import type { Relation } from '@home-care-crm/core/contacts/circle';
 import type { ContactType, IdentityKind, OptOutAuthor } from '@home-care-crm/core/contacts/types';
 import type { TransportName } from './conversations';
 import type { BusinessRecord, Flag, JsonText } from './values';
@@ -46,8 +47,20 @@ export interface OptOutRow {
   liftedInPractice: Flag;
 }
 
+export interface ContactPair {
+  businessId: string;
+  contactId: string;
+  otherId: string;
+}
+
 export interface ContactTables {
   contacts: ContactRow;
   identities: IdentityRow;
   optOuts: OptOutRow;
+  /** An index of `contacts.tags`. `tagKey` is the tag without its case and accents. */
+  contactTags: { businessId: string; tagKey: string; contactId: string; tag: string };
+  /** The contact is the `relation` of the other. Two people have one link at most. */
+  contactLinks: ContactPair & { relation: Relation };
+  /** Staff said that these two are not the same person. */
+  dismissedMatches: ContactPair;
 }

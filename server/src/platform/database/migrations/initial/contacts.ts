@@ -1,4 +1,10 @@
+import type { Engine } from '../../dialect';
 import { businessRecord, type SchemaStep } from '../schemaTools';
+
+const contactPair = ({ text }: Engine['columnTypes']): string =>
+  `"businessId" ${text} not null,
+  "contactId" ${text} not null references "contacts" on delete cascade,
+  "otherId" ${text} not null references "contacts" on delete cascade`;
 
 export const createContactTables: SchemaStep = t => [
   `create table "contacts" (
@@ -18,6 +24,8 @@ export const createContactTables: SchemaStep = t => [
   )`,
   `create index "contactsByName" on "contacts" ("businessId", "sortName", "id")`,
   `create index "contactsByType" on "contacts" ("businessId", "type", "sortName", "id")`,
+  `create index "contactsByEmail" on "contacts" ("businessId", "email", "sortName")
+    where "email" is not null`,
   `create table "identities" (
     ${businessRecord(t)},
     "contactId" ${t.text} not null references "contacts" on delete cascade,
@@ -34,6 +42,26 @@ export const createContactTables: SchemaStep = t => [
     unique ("businessId", "kind", "source", "address")
   )`,
   `create index "identitiesByContact" on "identities" ("contactId")`,
+  `create index "identitiesByClaimedPhone" on "identities" ("businessId", "claimedPhone")
+    where "claimedPhone" is not null`,
+  `create index "identitiesByClaimedEmail" on "identities" ("businessId", "claimedEmail")
+    where "claimedEmail" is not null`,
+  `create table "contactTags" (
+    "businessId" ${t.text} not null,
+    "tagKey" ${t.text} not null,
+    "contactId" ${t.text} not null references "contacts" on delete cascade,
+    "tag" text not null,
+    primary key ("contactId", "tagKey")
+  )`,
+  `create index "contactTagsByTag" on "contactTags" ("businessId", "tagKey", "contactId")`,
+  `create table "contactLinks" (
+    ${contactPair(t)},
+    "relation" text not null,
+    primary key ("contactId", "otherId")
+  )`,
+  `create index "contactLinksByOther" on "contactLinks" ("otherId", "contactId")`,
+  `create table "dismissedMatches" (${contactPair(t)}, primary key ("contactId", "otherId"))`,
+  `create index "dismissedMatchesByOther" on "dismissedMatches" ("otherId", "contactId")`,
   `create table "optOuts" (
     "businessId" ${t.text} not null,
     "phone" ${t.text} not null,

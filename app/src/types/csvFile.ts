@@ -1,0 +1,4 @@
+export interface CsvFile {
+  name: string;
+  bytes: ArrayBuffer;
+}
