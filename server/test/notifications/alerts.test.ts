@@ -90,6 +90,15 @@ it('tells only its sender that a reply failed', async () => {
   expect(await news(...devices)).toEqual([[], ['Your reply did not go through']]);
 });
 
+it('tells only the person whom a note mentions', async () => {
+  const agency = await server.agency();
+  const sam = await agency.addColleague('Sam Rivera');
+  const thread = await agency.text(DANA, 'Hello');
+  const devices = [await deviceOf(agency.admin), await deviceOf(sam)];
+  await agency.api.post(`/threads/${thread.id}/notes`, { clientId: 'n', body: '@Sam can you?' });
+  expect(await news(...devices)).toEqual([[], ['A colleague mentioned you']]);
+});
+
 it('signs a test alert with the key that devices subscribe with', async () => {
   const { admin, api } = await server.agency();
   expect(await api.post('/alerts/test')).toEqual({ devices: 0, accepted: 0 });
