@@ -2,6 +2,7 @@
 import { program } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
 import { backupCommand } from './commands/backup';
+import { numberCommand } from './commands/number';
 import { resetPasswordCommand } from './commands/passwordLink';
 import { restoreCommand } from './commands/restore';
 import { serveCommand } from './commands/serve';
@@ -12,6 +13,7 @@ program
   .description(`${manifest.description}\nSettings are environment variables, such as PORT.`)
   .version(manifest.version)
   .addCommand(serveCommand, { isDefault: true })
+  .addCommand(numberCommand)
   .addCommand(resetPasswordCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand);
