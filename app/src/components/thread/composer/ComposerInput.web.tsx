@@ -8,7 +8,7 @@ import {
 import type { ComposerInputProps } from './inputProps';
 
 const CLASSES =
-  'max-h-40 min-h-9 w-full resize-none bg-transparent px-3 py-1.5 text-base font-medium leading-[22px] text-ink placeholder:text-quiet';
+  'max-h-40 min-h-9 w-full resize-none bg-transparent px-3 py-1.5 text-base font-medium leading-[22px] text-ink';
 
 export function ComposerInput({
   ref,

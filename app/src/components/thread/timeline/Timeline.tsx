@@ -22,6 +22,12 @@ function anchorFor(
   return unreadSince && unreadSince < nextCursor ? { aroundTime: unreadSince } : undefined;
 }
 
+/** None, if it lies further back than the stretch reaches. */
+function firstUnreadIn({ items, nextCursor }: TimelinePage, since: string | null): string | undefined {
+  if (!since || since < (nextCursor ?? since)) return undefined;
+  return items.findLast(item => item.origin === 'contact' && item.createdAt >= since)?.id;
+}
+
 /** What was unread on opening. It outlasts being read, so that the "new" line stays put. */
 function useUnreadSince({ unreadSince }: Thread, isCurrent: boolean): string | null {
   const [opened, setOpened] = useState({ unreadSince, isCurrent });
@@ -58,9 +64,7 @@ export function Timeline({ thread, isCurrent, messageId }: TimelineProps): React
     );
   }
 
-  const firstUnreadId = unreadSince
-    ? stretch.items.findLast(item => item.origin === 'contact' && item.createdAt >= unreadSince)?.id
-    : undefined;
+  const firstUnreadId = firstUnreadIn(stretch, unreadSince);
   const openAtId = jumpsToEnd > 0 ? undefined : (messageId ?? firstUnreadId);
   return (
     <TimelineView
