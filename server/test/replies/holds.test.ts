@@ -27,10 +27,15 @@ async function left(afterMs = 0): Promise<string[]> {
   return (await agency.outbox()).map(({ to, body }) => `${to} ${body}`).reverse();
 }
 
-const inMinutes = (minutes: number): { sendAt: string } => ({ sendAt: isoTime(server.now + minutes * MINUTE) });
-const release = ({ id }: Message): Promise<Message> => agency.api.post(`/messages/${id}/release`, {});
-const changeNumber = (): Promise<unknown> => agency.api.patch(`/contacts/${thread.contactId}`, { phone: NEW_NUMBER });
-const lastItem = async (): Promise<Message | undefined> => (await timeline(agency, thread.id)).at(-1);
+const inMinutes = (minutes: number): { sendAt: string } => ({
+  sendAt: isoTime(server.now + minutes * MINUTE),
+});
+const release = ({ id }: Message): Promise<Message> =>
+  agency.api.post(`/messages/${id}/release`, {});
+const changeNumber = (): Promise<unknown> =>
+  agency.api.patch(`/contacts/${thread.contactId}`, { phone: NEW_NUMBER });
+const lastItem = async (): Promise<Message | undefined> =>
+  (await timeline(agency, thread.id)).at(-1);
 
 describe('a scheduled reply', () => {
   test('answers nothing and holds nothing up until it leaves, at its time', async () => {
@@ -55,11 +60,17 @@ describe('a scheduled reply', () => {
     await release(scheduled);
     await expect(release(scheduled)).rejects.toThrow(/409.*not_waiting/);
     expect(await left()).toEqual([`${DANA} See you at 9`]);
-    expect(await threadNow(agency, thread.id)).toMatchObject({ waitingSince: null, hasFailure: false });
+    expect(await threadNow(agency, thread.id)).toMatchObject({
+      waitingSince: null,
+      hasFailure: false,
+    });
   });
 
   test('can be discarded, unlike one that has left', async () => {
-    const [scheduled, sent] = [await reply(agency, thread.id, 'Later', inMinutes(5)), await reply(agency, thread.id, 'Now')];
+    const [scheduled, sent] = [
+      await reply(agency, thread.id, 'Later', inMinutes(5)),
+      await reply(agency, thread.id, 'Now'),
+    ];
     await agency.api.delete(`/messages/${scheduled.id}`);
     await expect(agency.api.delete(`/messages/${sent.id}`)).rejects.toThrow(/409/);
     expect(await left(6 * MINUTE)).toEqual([`${DANA} Now`]);
@@ -70,11 +81,16 @@ describe('a scheduled reply', () => {
     await agency.api.patch(`/contacts/${thread.contactId}`, { smsOptOut: true });
     expect(await left(5 * MINUTE)).toEqual([]);
     expect(await lastItem()).toMatchObject({ status: 'failed', failure: 'opted_out' });
-    expect(await threadNow(agency, thread.id)).toMatchObject({ hasFailure: true, waitingSince: thread.waitingSince });
+    expect(await threadNow(agency, thread.id)).toMatchObject({
+      hasFailure: true,
+      waitingSince: thread.waitingSince,
+    });
   });
 
   test.each([-1, 0, (400 * DAY) / MINUTE])('is refused for %i minutes from now', async minutes => {
-    await expect(reply(agency, thread.id, 'Later', inMinutes(minutes))).rejects.toThrow(/422.*sendAt/);
+    await expect(reply(agency, thread.id, 'Later', inMinutes(minutes))).rejects.toThrow(
+      /422.*sendAt/,
+    );
   });
 });
 
@@ -86,7 +102,10 @@ describe('when the number changes', () => {
     line.isUp = true;
     expect(await left()).toEqual([]);
     expect(await lastItem()).toMatchObject({ holdReason: 'number_changed', phone: DANA });
-    expect(await threadNow(agency, thread.id)).toMatchObject({ hasFailure: true, waitingSince: thread.waitingSince });
+    expect(await threadNow(agency, thread.id)).toMatchObject({
+      hasFailure: true,
+      waitingSince: thread.waitingSince,
+    });
 
     await release(queued);
     expect(await left()).toEqual([`${NEW_NUMBER} Rosa is.`]);
@@ -100,11 +119,18 @@ describe('when the number changes', () => {
     await agency.api.delete(`/messages/${held.id}`);
     expect(await left()).toEqual([]);
     const { lastMessage, waitingSince } = thread;
-    expect(await threadNow(agency, thread.id)).toMatchObject({ lastMessage, waitingSince, hasFailure: false });
+    expect(await threadNow(agency, thread.id)).toMatchObject({
+      lastMessage,
+      waitingSince,
+      hasFailure: false,
+    });
   });
 
   test('a first text to someone, held, brings their thread into the inbox', async () => {
-    const { id, threadId } = await agency.api.post<Thread['contact']>('/contacts', { name: 'Edna', phone: '+12025550104' });
+    const { id, threadId } = await agency.api.post<Thread['contact']>('/contacts', {
+      name: 'Edna',
+      phone: '+12025550104',
+    });
     await reply(agency, threadId, 'Welcome!', inMinutes(5));
     expect(await inbox(agency)).toHaveLength(1);
     await agency.api.patch(`/contacts/${id}`, { phone: NEW_NUMBER });
@@ -114,7 +140,11 @@ describe('when the number changes', () => {
 
 describe('a reply that waited offline', () => {
   const waited = (more = {}): Promise<Message> =>
-    reply(agency, thread.id, 'Rosa is.', { writtenAfter: thread.lastMessageAt, phone: DANA, ...more });
+    reply(agency, thread.id, 'Rosa is.', {
+      writtenAfter: thread.lastMessageAt,
+      phone: DANA,
+      ...more,
+    });
 
   test('is held if a colleague answered meanwhile', async () => {
     await reply(await agency.addColleague(), thread.id, 'It is Rosa.');
@@ -124,7 +154,10 @@ describe('a reply that waited offline', () => {
 
   test("goes by itself after a note, a scheduled text, its author's own or the contact's", async () => {
     const colleague = await agency.addColleague();
-    await colleague.api.post(`/threads/${thread.id}/notes`, { clientId: 'note', body: 'I will check.' });
+    await colleague.api.post(`/threads/${thread.id}/notes`, {
+      clientId: 'note',
+      body: 'I will check.',
+    });
     await reply(colleague, thread.id, 'Later', inMinutes(5));
     await reply(agency, thread.id, 'One moment.');
     await agency.text(DANA, 'Hello?');
@@ -140,7 +173,9 @@ describe('a reply that waited offline', () => {
 
   test('follows its identity out of a thread that is gone, or else says that it is gone', async () => {
     const { identityId } = (await lastItem()) as Message;
-    expect(await waited({ threadId: 'merged-away', identityId })).toMatchObject({ threadId: thread.id });
+    expect(await waited({ threadId: 'merged-away', identityId })).toMatchObject({
+      threadId: thread.id,
+    });
     await expect(waited({ threadId: 'deleted' })).rejects.toThrow(/404.*thread_gone/);
   });
 });

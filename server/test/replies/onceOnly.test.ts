@@ -13,9 +13,13 @@ const server = serverForFile();
 
 test('1,000 replies whose requests are repeated and overtaken leave once and in order', async () => {
   const agency = await server.agency();
-  const numbers = Array.from({ length: 20 }, (_, index) => `+1202555${String(110 + index).padStart(4, '0')}`);
+  const numbers = Array.from(
+    { length: 20 },
+    (_, index) => `+1202555${String(110 + index).padStart(4, '0')}`,
+  );
   const rolls = fc.sample(fc.noBias(fc.nat(99)), { seed: 4, numRuns: 1000 });
-  const bodiesFor = (number: string): string[] => Array.from({ length: 50 }, (_, index) => `${number} ${index}`);
+  const bodiesFor = (number: string): string[] =>
+    Array.from({ length: 50 }, (_, index) => `${number} ${index}`);
 
   // As the app does, each thread sends its next reply only when the last has been answered.
   await Promise.all(
@@ -37,13 +41,16 @@ test('1,000 replies whose requests are repeated and overtaken leave once and in 
   await server.settle();
 
   const left: string[] = [];
-  for (let cursor: string | null = ''; cursor !== null; ) {
-    const page: Page<{ body: string }> = await agency.api.get(`/practice/outbox?limit=200&cursor=${cursor}`);
+  for (let cursor: string | null = ''; cursor !== null;) {
+    const page: Page<{ body: string }> = await agency.api.get(
+      `/practice/outbox?limit=200&cursor=${cursor}`,
+    );
     left.unshift(...page.items.map(({ body }) => body).reverse());
     cursor = page.nextCursor;
   }
   expect(left).toHaveLength(1000);
-  for (const number of numbers) expect(left.filter(body => body.startsWith(number))).toEqual(bodiesFor(number));
+  for (const number of numbers)
+    expect(left.filter(body => body.startsWith(number))).toEqual(bodiesFor(number));
 }, 180_000);
 
 test('a reply whose answer was lost is one text and one row when it is sent again', async () => {
@@ -53,13 +60,17 @@ test('a reply whose answer was lost is one text and one row when it is sent agai
   const first = await server.ask<Message>(agency.admin, 'POST', '/messages', request);
   await server.settle();
   // Even what would refuse a new text does not turn a repeat into a failure.
-  await agency.api.patch(`/contacts/${(await threadNow(agency, threadId)).contactId}`, { smsOptOut: true });
+  await agency.api.patch(`/contacts/${(await threadNow(agency, threadId)).contactId}`, {
+    smsOptOut: true,
+  });
   const again = await server.ask<Message>(agency.admin, 'POST', '/messages', request);
   await server.settle();
 
   expect([first.status, again.status, again.body.id]).toEqual([201, 200, first.body.id]);
   expect(await agency.outbox()).toHaveLength(1);
-  expect((await timeline(agency, threadId)).filter(({ body }) => body === request.body)).toHaveLength(1);
+  expect(
+    (await timeline(agency, threadId)).filter(({ body }) => body === request.body),
+  ).toHaveLength(1);
 });
 
 test('receipts that come as delivered, then sent, leave it delivered and are told once', async () => {
@@ -69,7 +80,9 @@ test('receipts that come as delivered, then sent, leave it delivered and are tol
   await server.settle();
   const colleague = await listen(server.url, agency.admin);
   for (const status of ['delivered', 'sent', 'delivered'] as const) {
-    await server.ctx.write(agency.business.id, async tx => advanceStatus(tx, await getOwned(tx, 'messages', id), { status }));
+    await server.ctx.write(agency.business.id, async tx =>
+      advanceStatus(tx, await getOwned(tx, 'messages', id), { status }),
+    );
   }
   await agency.api.patch(`/threads/${thread.id}`, { unread: true });
   await eventually(() => expect(colleague.heard('thread:updated')).not.toEqual([]));
@@ -83,17 +96,24 @@ test('"stop" twice opts out with one confirmation, which outlives deleting the c
   await agency.text(DANA, 'stop');
   const { id, contactId } = await agency.text(DANA, 'stop');
   await server.settle();
-  const confirmations = (await timeline(agency, id)).filter(({ kind, direction }) => kind === 'message' && direction === 'out');
+  const confirmations = (await timeline(agency, id)).filter(
+    ({ kind, direction }) => kind === 'message' && direction === 'out',
+  );
   expect(confirmations).toMatchObject([{ origin: 'auto', status: 'sent' }]);
   expect(await agency.outbox()).toHaveLength(1);
   await expect(reply(agency, id, 'Are you sure?')).rejects.toThrow(/409.*opted_out/);
 
   await agency.api.delete(`/contacts/${contactId}`);
-  expect(await agency.api.post('/contacts', { name: 'Dana', phone: DANA })).toMatchObject({ smsOptOut: true });
+  expect(await agency.api.post('/contacts', { name: 'Dana', phone: DANA })).toMatchObject({
+    smsOptOut: true,
+  });
 });
 
-test.each(['Can Rosa stop at the pharmacy?', 'Cancel my shift'])('"%s" is an ordinary message', async body => {
-  const thread = await (await server.agency()).text(DANA, body);
-  expect(thread.contact.smsOptOut).toBe(false);
-  expect(thread.waitingSince).not.toBeNull();
-});
+test.each(['Can Rosa stop at the pharmacy?', 'Cancel my shift'])(
+  '"%s" is an ordinary message',
+  async body => {
+    const thread = await (await server.agency()).text(DANA, body);
+    expect(thread.contact.smsOptOut).toBe(false);
+    expect(thread.waitingSince).not.toBeNull();
+  },
+);

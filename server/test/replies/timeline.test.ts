@@ -33,19 +33,23 @@ test('from around any item, paging both ways gives the whole thread once and in 
   const times = all.map(({ createdAt }) => createdAt);
   expect(times).toEqual([...times].sort().reverse());
   await fc.assert(
-    fc.asyncProperty(fc.constantFrom(...all), fc.integer({ min: 1, max: 12 }), async (item, limit) => {
-      let { items, nextCursor, newerCursor } = await read(`aroundId=${item.id}&limit=${limit}`);
-      expect(items).toContainEqual(item);
-      while (nextCursor) {
-        const older = await read(`cursor=${nextCursor}&limit=${limit}`);
-        [items, nextCursor] = [[...items, ...older.items], older.nextCursor];
-      }
-      while (newerCursor) {
-        const newer = await read(`newerThan=${newerCursor}&limit=${limit}`);
-        [items, newerCursor] = [[...newer.items, ...items], newer.newerCursor];
-      }
-      expect(items).toEqual(all);
-    }),
+    fc.asyncProperty(
+      fc.constantFrom(...all),
+      fc.integer({ min: 1, max: 12 }),
+      async (item, limit) => {
+        let { items, nextCursor, newerCursor } = await read(`aroundId=${item.id}&limit=${limit}`);
+        expect(items).toContainEqual(item);
+        while (nextCursor) {
+          const older = await read(`cursor=${nextCursor}&limit=${limit}`);
+          [items, nextCursor] = [[...items, ...older.items], older.nextCursor];
+        }
+        while (newerCursor) {
+          const newer = await read(`newerThan=${newerCursor}&limit=${limit}`);
+          [items, newerCursor] = [[...newer.items, ...items], newer.newerCursor];
+        }
+        expect(items).toEqual(all);
+      },
+    ),
     { numRuns: 15 },
   );
 });
@@ -57,9 +61,15 @@ test('around a time it gives the first item of that time and the one before', as
 });
 
 test('around an item that is gone it gives the newest page', async () => {
-  expect(await read('aroundId=gone&limit=3')).toMatchObject({ items: all.slice(0, 3), newerCursor: null });
+  expect(await read('aroundId=gone&limit=3')).toMatchObject({
+    items: all.slice(0, 3),
+    newerCursor: null,
+  });
 });
 
-test.each(['cursor=nonsense', 'newerThan=soon_1', 'aroundTime=noon'])('%s is refused', async query => {
-  expect((await server.ask(agency.admin, 'GET', `${path}?${query}`)).status).toBe(422);
-});
+test.each(['cursor=nonsense', 'newerThan=soon_1', 'aroundTime=noon'])(
+  '%s is refused',
+  async query => {
+    expect((await server.ask(agency.admin, 'GET', `${path}?${query}`)).status).toBe(422);
+  },
+);

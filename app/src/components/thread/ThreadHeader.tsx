@@ -12,6 +12,7 @@ import { openScreen } from '../../navigation/navigate';
 import { IconButton } from '../common/IconButton';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { MenuSheet, Sheet, type SheetAction } from '../common/Sheet';
+import { CircleLine } from '../contacts/circle/CircleLine';
 import { COMMAND_ICONS, commandsFor, type Command } from '../inbox/commands';
 import { useCommands } from '../inbox/useCommands';
 import { ContactOpportunities } from '../pipelines/ContactOpportunities';
@@ -22,17 +23,25 @@ const LEAVING: Command[] = ['close', 'snooze', 'unread'];
 const AT_DESK: Command[] = ['assign', 'close', 'reopen'];
 const ELSEWHERE: Command[] = ['select', 'client', 'caregiver'];
 
-function useSubtitle({ contact, assigneeId, status }: Thread): string {
+function Subtitle({ contact, assigneeId, status }: Thread): ReactElement {
   const { t } = useTranslation();
   const { country } = useAccount().business;
   const assignee = useStaff().data?.find(({ id }) => id === assigneeId);
-  const facts = [
+  const states = [
     status === 'closed' && t('thread.closed'),
     contact.smsOptOut && t('thread.optedOut'),
-    contact.named && contact.phone && formatPhone(contact.phone, country),
-    assignee?.displayName,
   ];
-  return facts.filter(Boolean).join(' · ');
+  const reach =
+    contact.named && contact.phone
+      ? formatPhone(contact.phone, country)
+      : t(`common.contactType.${contact.type}`);
+  return (
+    <>
+      {states.map(state => state && `${state} · `)}
+      <CircleLine contactId={contact.id} fallback={reach} />
+      {assignee && ` · ${assignee.displayName}`}
+    </>
+  );
 }
 
 export function ThreadHeader({
@@ -48,7 +57,6 @@ export function ThreadHeader({
   const online = useOnline();
   const placeCall = usePlaceCall();
   const name = useContactName()(contact);
-  const subtitle = useSubtitle(thread);
   const [open, setOpen] = useState<'menu' | 'review' | 'pipelines' | null>(null);
   const close = (): void => setOpen(null);
   const { run, sheet } = useCommands({
@@ -106,7 +114,12 @@ export function ThreadHeader({
 
   return (
     <>
-      <ScreenHeader title={name} subtitle={subtitle} actions={actions} onBack={onBack} />
+      <ScreenHeader
+        title={name}
+        subtitle={<Subtitle {...thread} />}
+        actions={actions}
+        onBack={onBack}
+      />
       <MenuSheet visible={open === 'menu'} title={name} actions={menu} onClose={close} />
       {open === 'review' && <AskForReviewSheet visible contactId={contactId} onClose={close} />}
       <Sheet visible={open === 'pipelines'} padded title={name} onClose={close}>

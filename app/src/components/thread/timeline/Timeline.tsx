@@ -23,7 +23,10 @@ function anchorFor(
 }
 
 /** None, if it lies further back than the stretch reaches. */
-function firstUnreadIn({ items, nextCursor }: TimelinePage, since: string | null): string | undefined {
+function firstUnreadIn(
+  { items, nextCursor }: TimelinePage,
+  since: string | null,
+): string | undefined {
   if (!since || since < (nextCursor ?? since)) return undefined;
   return items.findLast(item => item.origin === 'contact' && item.createdAt >= since)?.id;
 }
