@@ -5,7 +5,7 @@ import { LANGUAGES } from '../common/language';
 import { LIMITS } from '../common/limits';
 import { CHAT_INTERESTS } from './types';
 
-export const LONGEST_GREETING = 300;
+const LONGEST_GREETING = 300;
 
 export const chatSettingsSchema = object({
   enabled: boolean(),

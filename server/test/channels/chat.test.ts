@@ -68,7 +68,7 @@ test('a chat captures a lead once, and a reply is delivered only when the widget
   expect((await timeline(agency, threadId))[1]?.status).toBe('delivered');
 });
 
-test.skip("a visitor who types a client's number changes nothing of hers and sees none of it", async () => {
+test("a visitor who types a client's number changes nothing of hers and sees none of it", async () => {
   const agency = await server.agency();
   const hers = await agency.text('+12025550102', 'My insulin ran out');
   const visitor = new Visitor(agency);

@@ -84,6 +84,9 @@
   padding: 0;
 }
 .file img {
+  min-width: 64px;
+  min-height: 64px;
+  object-fit: cover;
   max-width: 100%;
   max-height: 220px;
 }

@@ -25,7 +25,13 @@
   z-index: 2147483000;
   inset: auto 20px calc(20px + env(safe-area-inset-bottom)) auto;
   font:
-    400 16px/1.4 system-ui,
+    400 16px/1.4 -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Inter,
+    Helvetica,
+    Arial,
     sans-serif;
 }
 * {

@@ -4,8 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNumberAdoption, useVisitor } from '../../hooks/channels/useVisitor';
 import { useAccount } from '../../hooks/useAccount';
+import { openScreen } from '../../navigation/navigate';
+import type { ApiError } from '../../services/api/ApiError';
 import { askToConfirm } from '../common/Confirm';
 import { Notice } from '../common/Notice';
+import { toast } from '../common/Toasts';
 
 interface VisitorLeftProps {
   thread: Thread;
@@ -24,6 +27,15 @@ export function VisitorLeftNotice({ thread, onText }: VisitorLeftProps): ReactEl
   const phone = contact.phone ?? visitor.claimedPhone;
   const number = phone && formatPhone(phone, country);
 
+  /** The number may be someone else's, whom staff can text or merge this visitor into. */
+  function explain({ message, details: { contactId } }: ApiError): void {
+    const label = t('channels.visitor.openHolder');
+    const action = contactId
+      ? { label, onPress: () => openScreen('Contact', { contactId }) }
+      : undefined;
+    toast(message, { tone: 'warning', action });
+  }
+
   async function text(): Promise<void> {
     if (contact.phone || !phone) return onText();
     const agreed = await askToConfirm({
@@ -32,7 +44,7 @@ export function VisitorLeftNotice({ thread, onText }: VisitorLeftProps): ReactEl
       message: t('channels.visitor.confirmHint', { name: contact.name }),
       confirmLabel: t('channels.visitor.confirm'),
     });
-    if (agreed) adoption.mutate(phone, { onSuccess: onText });
+    if (agreed) adoption.mutate(phone, { onSuccess: onText, onError: explain });
   }
 
   const action = { label: t('channels.visitor.text', { number }), onPress: () => void text() };

@@ -2,6 +2,7 @@ import type { VisitorPresence } from '@home-care-crm/core/chat/types';
 import type { Page } from '@home-care-crm/core/common/types';
 import type { Thread } from '@home-care-crm/core/conversations/thread';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import type { ApiError } from '../../services/api/ApiError';
 import { api } from '../../services/api/client';
 import { refreshQueries } from '../../services/query/queryClient';
 import { replyTargetsKey } from '../../services/thread/liveThreads';
@@ -21,8 +22,9 @@ export function useVisitor({ id, channels }: Thread): VisitorPresence | undefine
 }
 
 /** Saves a number that a visitor typed as the contact's own, so that it can be texted. */
-export function useNumberAdoption(thread: Thread): UseMutationResult<void, Error, string> {
+export function useNumberAdoption(thread: Thread): UseMutationResult<void, ApiError, string> {
   return useMutation({
+    meta: { showsOwnError: true },
     async mutationFn(phone) {
       await api.patch(`/contacts/${thread.contactId}`, { phone });
       await refreshQueries(replyTargetsKey(thread.id));

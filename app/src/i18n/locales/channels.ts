@@ -22,9 +22,12 @@ export const channels = bilingual({
       confirmHint:
         "This saves it as {{name}}'s number. They typed it themselves, so check who answers before you share anything about care.",
       confirm: 'Save and write a text',
+      openHolder: 'Open their contact',
     },
     chat: {
       accept: 'Take chats',
+      localOnly:
+        'This address works only on the computer that runs the server. Before you put it on your site, ask whoever runs it to set PUBLIC_URL.',
       on: 'Visitors can write to you. Each chat is a new lead in the inbox.',
       off: 'The chat button is hidden on your site.',
       onSite: 'Put it on your website',
@@ -36,7 +39,7 @@ export const channels = bilingual({
       copyLink: 'Copy the link',
       try: 'Try it as a visitor',
       greeting: 'Greeting',
-      greetingExample: 'Hello! How can we help you today?',
+      greetingExample: 'Hello! How can we help?',
       greetingHint: 'Left empty, each visitor is greeted in English or Spanish.',
     },
     connectors: {
@@ -94,9 +97,12 @@ export const channels = bilingual({
       confirmHint:
         'Se guardará como el número de {{name}}. Lo escribió en el chat, así que confirma quién responde antes de hablar de cuidados.',
       confirm: 'Guardar y escribir',
+      openHolder: 'Abrir su contacto',
     },
     chat: {
       accept: 'Recibir chats',
+      localOnly:
+        'Esta dirección solo funciona en la computadora del servidor. Antes de ponerla en tu sitio, pide a quien lo administra que configure PUBLIC_URL.',
       on: 'Los visitantes pueden escribirte. Cada chat llega a la bandeja como un nuevo contacto.',
       off: 'El botón del chat está oculto en tu sitio.',
       onSite: 'Ponlo en tu sitio web',
@@ -108,7 +114,7 @@ export const channels = bilingual({
       copyLink: 'Copiar el enlace',
       try: 'Probarlo como visitante',
       greeting: 'Saludo',
-      greetingExample: '¡Hola! ¿Cómo podemos ayudarte hoy?',
+      greetingExample: '¡Hola! ¿Cómo podemos ayudarte?',
       greetingHint: 'Si lo dejas vacío, se saluda a cada visitante en inglés o en español.',
     },
     connectors: {

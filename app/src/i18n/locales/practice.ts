@@ -41,7 +41,7 @@ export const practice = bilingual({
       review: 'Leave a review',
     },
     emptyHint: {
-      sms: 'It lands in the inbox, and the answer comes back here. Try STOP and START too.',
+      sms: 'It lands in the inbox, and the answer comes back here.',
       call: 'Answer it in the app, or let it ring for 25 seconds to see a missed call.',
       chat: 'Write as a visitor to your website would.',
       social: "Write as someone on your agency's page would.",
@@ -95,7 +95,7 @@ export const practice = bilingual({
       review: 'Deja una reseña',
     },
     emptyHint: {
-      sms: 'Llega a la bandeja y la respuesta vuelve aquí. Prueba también STOP y START.',
+      sms: 'Llega a la bandeja y la respuesta vuelve aquí.',
       call: 'Contesta en la app, o deja que suene 25 segundos para ver una llamada perdida.',
       chat: 'Escribe como lo haría quien visita tu sitio.',
       social: 'Escribe como lo haría alguien en la página de tu agencia.',

@@ -8,12 +8,15 @@ import { Card, RowCard, Section } from '../../components/common/Card';
 import { CopyBox } from '../../components/common/Copy';
 import { DetailScreen } from '../../components/common/DetailScreen';
 import { FormFailure, FormField } from '../../components/common/FormField';
+import { Notice } from '../../components/common/Notice';
 import { QueryView } from '../../components/common/QueryView';
 import { toast, toastError } from '../../components/common/Toasts';
 import { SwitchRow } from '../../components/common/Toggles';
 import { changeChatSettings, useChatSetup } from '../../hooks/channels/useChatSetup';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+
+const LOOPBACK = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])[:/]/;
 
 function GreetingCard({ greeting }: { greeting: string | null }): ReactElement {
   const { t } = useTranslation();
@@ -58,6 +61,7 @@ function ChatSetupView({ enabled, greeting, scriptTag, pageUrl }: ChatSetup): Re
       <Card className="p-4">
         <Section title={t('channels.chat.onSite')} hint={t('channels.chat.onSiteHint')}>
           <CopyBox text={scriptTag} label={t('channels.chat.copyTag')} />
+          {LOOPBACK.test(pageUrl) && <Notice tone="warning" text={t('channels.chat.localOnly')} />}
         </Section>
       </Card>
       <Card className="p-4">
