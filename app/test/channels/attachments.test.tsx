@@ -66,6 +66,7 @@ test('a phone uploads the photos that fit, and says which one did not', async ()
   fireEvent.press(screen.getByLabelText('Attach a file'));
   fireEvent.press(screen.getByText('Photo library'));
   expect(await screen.findByLabelText('Remove stairs.jpg')).toBeTruthy();
+  await screen.findByLabelText('stairs.jpg');
   expect(seen.filter(({ route }) => route.includes('/attachments'))).toHaveLength(1);
   expect(toast).toHaveBeenCalledWith('huge.jpg: It is larger than the limit of 10 MB.', {
     tone: 'danger',

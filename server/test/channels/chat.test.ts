@@ -71,10 +71,11 @@ test('a chat captures a lead once, and a reply is delivered only when the widget
 test("a visitor who types a client's number changes nothing of hers and sees none of it", async () => {
   const agency = await server.agency();
   const hers = await agency.text('+12025550102', 'My insulin ran out');
+  const before = await agency.api.get<Contact>(`/contacts/${hers.contactId}`);
   const visitor = new Visitor(agency);
   const threadId = await visitor.start({ phone: '(202) 555-0102' });
   expect(threadId).not.toBe(hers.id);
-  expect(await agency.api.get<Contact>(`/contacts/${hers.contactId}`)).toEqual(hers.contact);
+  expect(await agency.api.get<Contact>(`/contacts/${hers.contactId}`)).toEqual(before);
   const { contact } = await agency.findThread('Marcus');
   expect(contact.phone).toBeNull();
 

@@ -13,7 +13,11 @@ import { iconOfFile } from './fileLooks';
 
 function Thumbnail({ attachment }: { attachment: Attachment }): ReactElement {
   const uri = useLocalCopy(attachment).data;
-  return uri ? <Image source={{ uri }} className="h-11 w-11" /> : <Icon name="image-outline" />;
+  return uri ? (
+    <Image source={{ uri }} aria-label={attachment.name} className="h-11 w-11" />
+  ) : (
+    <Icon name="image-outline" />
+  );
 }
 
 function FileChip(chip: { name: string; picture: ReactNode; children?: ReactNode }): ReactElement {
