@@ -4,7 +4,7 @@ import { Toasts } from '../../src/components/common/Toasts';
 import { InboxPane } from '../../src/components/inbox/InboxPane';
 import { markMatches } from '../../src/components/inbox/rowFacts';
 import { applyLanguage } from '../../src/i18n/language';
-import { forgetThreads } from '../../src/services/inbox/inboxCache';
+import { acceptThread, forgetThreads } from '../../src/services/inbox/inboxCache';
 import { answerRequests, type Reply, type SeenRequest } from '../support/answerRequests';
 import { renderSignedIn } from '../support/renderSignedIn';
 import { sampleThread } from './sampleThread';
@@ -74,6 +74,25 @@ test('a change that the server refuses is taken back, with its reason', async ()
 
   expect(await screen.findByText('Not now.')).toBeTruthy();
   expect(await screen.findByText('Dana')).toBeTruthy();
+});
+
+test('a row that arrives under a finger waits until the finger has gone', async () => {
+  showInbox([waiting]);
+  await screen.findByText('Dana');
+  const names = (): unknown[] =>
+    screen.getAllByText(/^(Dana|Marcus)$/).map(name => name.children[0]);
+  const list = screen.getByLabelText('Conversations');
+
+  fireEvent(list, 'touchStart');
+  await act(async () => {
+    acceptThread(sampleThread('Marcus', { lastMessageAt: '2027-01-06T14:35:00.000Z' }), 'priya');
+    await jest.advanceTimersByTimeAsync(2000);
+  });
+  expect(names()).toEqual(['Dana']);
+
+  fireEvent(list, 'touchEnd');
+  await act(() => jest.advanceTimersByTimeAsync(1100));
+  expect(names()).toEqual(['Marcus', 'Dana']);
 });
 
 test('a message with no words is described in the language in use', async () => {

@@ -31,7 +31,11 @@ export function Row({
   tone,
   leading = icon && <IconDisc icon={icon} tone={tone} />,
   onPress,
-  trailing = onPress && <Icon name="chevron-right" color="quiet" />,
+  trailing = onPress && (
+    <View className="-ml-2 -mr-1">
+      <Icon name="chevron-right" color="quiet" />
+    </View>
+  ),
   ...touchable
 }: RowProps): ReactElement {
   const ink = tone === 'danger' ? 'danger' : 'ink';

@@ -30,7 +30,7 @@ export function SearchField({ trailing, ...input }: SearchFieldProps): ReactElem
         maxLength={200}
         maxFontSizeMultiplier={2}
         placeholderTextColor={COLORS.quiet}
-        className="-my-0.5 min-h-11 min-w-0 flex-1 text-[16px] font-medium text-ink"
+        className="-my-0.5 min-h-11 min-w-0 flex-1 text-[1rem] font-medium text-ink"
         {...input}
       />
       {input.value === '' ? (

@@ -51,7 +51,7 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={COLORS.quiet}
           secureTextEntry={isPassword && !revealed}
-          className={`min-w-0 flex-1 py-3 text-[16px] font-medium text-ink ${height}`}
+          className={`min-w-0 flex-1 py-3 text-[1rem] font-medium text-ink ${height}`}
           onFocus={event => {
             setFocused(true);
             onFocus?.(event);

@@ -25,6 +25,16 @@ import { openRow, useInboxWork } from './useInboxWork';
 /** A row that arrives above those in view does not push them down, except at the very top. */
 const STAY_IN_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 40 };
 
+/** The empty view makes the gap, so that there is none without a banner. */
+function Banner(): ReactElement {
+  return (
+    <View className="gap-2">
+      <NotificationsBanner />
+      <View />
+    </View>
+  );
+}
+
 /** The list with its search, chips and sheets. `openId` is the thread shown beside it. */
 export function InboxPane({ openId }: { openId: string | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -95,7 +105,6 @@ export function InboxPane({ openId }: { openId: string | undefined }): ReactElem
           </AppText>
         )}
       </View>
-      <NotificationsBanner />
     </>
   );
 
@@ -112,6 +121,7 @@ export function InboxPane({ openId }: { openId: string | undefined }): ReactElem
           ref={list}
           query={work.query}
           items={rows}
+          ListHeaderComponent={Banner}
           maintainVisibleContentPosition={STAY_IN_PLACE}
           onScrollToIndexFailed={({ index, averageItemLength }) =>
             list.current?.scrollToOffset({ offset: index * averageItemLength })

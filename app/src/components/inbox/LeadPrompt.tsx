@@ -13,17 +13,20 @@ export function LeadPrompt({ contact }: { contact: Contact }): ReactElement | nu
   if (!isUnknownNumber(contact)) return null;
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 border-b border-line bg-white px-4 desk:px-5">
-      <AppText variant="small" color="secondary" className="grow">
+      <AppText variant="small" color="secondary" className="grow py-1">
         {t('inbox.lead.ask')}
       </AppText>
-      {LEAD_TYPES.map(type => (
-        <Button
-          key={type}
-          variant="tint"
-          label={t(`inbox.action.${type}`)}
-          onPress={() => makeLead(contact, type)}
-        />
-      ))}
+      <View className="shrink flex-row flex-wrap gap-x-2">
+        {LEAD_TYPES.map(type => (
+          <Button
+            key={type}
+            variant="tint"
+
+            label={t(`inbox.action.${type}`)}
+            onPress={() => makeLead(contact, type)}
+          />
+        ))}
+      </View>
     </View>
   );
 }

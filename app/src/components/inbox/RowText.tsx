@@ -61,7 +61,7 @@ export function RowText({ facts, unread, foundBy }: RowTextProps): ReactElement 
         {unread && <View className="h-2 w-2 rounded-full bg-primary" />}
       </View>
       {(facts.pills.length > 0 || facts.assignee !== undefined) && (
-        <View className="mt-1 flex-row items-center gap-1">
+        <View className="mt-1 flex-row flex-wrap items-center gap-1">
           {facts.pills.map(pill => (
             <Pill key={pill.label} {...pill} />
           ))}

@@ -106,7 +106,7 @@ export const inbox = bilingual({
       filteredHint: 'No conversation matches these filters.',
       searchHint: 'Try a name, the last digits of a number, or a word from a message.',
       pane: 'Choose a conversation',
-      paneHint: 'Pick one from the list, or press J to start at the top.',
+      paneHint: 'Pick one from the list to read and answer it.',
     },
     keys: {
       title: 'Shortcuts',
@@ -132,7 +132,7 @@ export const inbox = bilingual({
       status: 'Estado',
       channel: 'Canal',
       type: 'Tipo de contacto',
-      clear: 'Quitar los filtros',
+      clear: 'Quitar filtros',
       remove: 'Quitar el filtro: {{name}}',
     },
     row: {
@@ -168,7 +168,7 @@ export const inbox = bilingual({
       answered: 'No necesita respuesta',
       select: 'Seleccionar',
       client: 'Posible cliente',
-      caregiver: 'Posible cuidador/a',
+      caregiver: 'Posible cuidador',
     },
     did: {
       closed_one: 'Conversación cerrada',
@@ -224,7 +224,7 @@ export const inbox = bilingual({
       searchHint:
         'Prueba con un nombre, los últimos dígitos de un número o una palabra de un mensaje.',
       pane: 'Elige una conversación',
-      paneHint: 'Elige una de la lista o pulsa J para empezar por la primera.',
+      paneHint: 'Elige una de la lista para leerla y responder.',
     },
     keys: {
       title: 'Atajos',

@@ -48,7 +48,6 @@ export const settingsArea: Area = {
       label: 'settings.profile.title',
       icon: 'home-heart',
       order: 110,
-      value: ({ business }) => business.name,
     },
     {
       route: 'ReviewLink',

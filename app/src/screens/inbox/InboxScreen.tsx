@@ -29,8 +29,12 @@ export function InboxScreen({ route, navigation }: ScreenProps<'Inbox'>): ReactE
   // A desk's address opened on a phone, or a window made narrow: the thread gets its own screen.
   useEffect(() => {
     if (isDesk || !threadId || !isFocused) return;
-    navigation.setParams({ threadId: undefined, messageId: undefined, compose: undefined });
-    openThread({ threadId, messageId, compose });
+    // On a cold start the navigators above this screen are ready only after this effect.
+    const timer = setTimeout(() => {
+      navigation.setParams({ threadId: undefined, messageId: undefined, compose: undefined });
+      openThread({ threadId, messageId, compose });
+    });
+    return () => clearTimeout(timer);
   }, [isDesk, isFocused, threadId, messageId, compose, navigation]);
 
   return (
