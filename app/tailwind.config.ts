@@ -6,7 +6,7 @@ import { BREAKPOINTS, COLORS } from './src/theme/tokens';
 
 // In pixels, so that a browser set to large text grows the words and not the gaps, as a phone does.
 const spacing = Object.fromEntries(
-  Object.entries<string>(defaultTheme.spacing).map(([step, size]) => [
+  Object.entries(defaultTheme.spacing as Record<string, string>).map(([step, size]) => [
     step,
     size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
   ]),

@@ -17,7 +17,7 @@ type LeadType = (typeof LEAD_TYPES)[number];
 export const isUnknownNumber = ({ named, type }: Contact): boolean => !named && type === 'other';
 
 /** Each says what it did in a toast that offers Undo. */
-export interface ThreadActions {
+interface ThreadActions {
   close: (threads: Thread[]) => void;
   reopen: (threads: Thread[]) => void;
   assign: (threads: Thread[], assignee: User | null) => void;

@@ -14,7 +14,7 @@ function expectedAfter(thread: Thread, change: ThreadChange): Thread {
 }
 
 /** What puts a thread back as it was, including what closing it cleared. */
-export function reversalOf(before: Thread, after: Thread): ThreadChange {
+function reversalOf(before: Thread, after: Thread): ThreadChange {
   const wasUnread = before.unreadCount > 0;
   const stillSnoozed = before.snoozedUntil && Date.parse(before.snoozedUntil) > Date.now();
   return {
