@@ -16,6 +16,8 @@ export interface OutboxItem {
   writtenAt: number;
   /** The time of the newest item that its author could see. */
   writtenAfter: IsoTime;
+  /** A request is not yet answered, so the server may have it and it can no longer be taken back. */
+  inDoubt?: boolean;
   /** Why the server will not take it. It then waits for Retry or Discard. */
   refusal?: string;
   /** Its author said Retry, so it goes whatever happened meanwhile. */

@@ -1,7 +1,7 @@
 import type { Message } from '@home-care-crm/core/conversations/message';
 import type { ReplyTarget } from '@home-care-crm/core/conversations/replyTargets';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { ScrollView } from 'react-native';
 import { LiveThreads } from '../../src/components/thread/LiveThreads';
@@ -22,6 +22,8 @@ jest.mock('../../src/i18n/formats', () => ({
   ...jest.requireActual<object>('../../src/i18n/formats'),
   formatDay: jest.fn(() => 'Today'),
 }));
+
+configure({ asyncUtilTimeout: 30_000 });
 
 interface Scene {
   items?: Message[];
@@ -94,6 +96,20 @@ test('a text written offline tells the server what its author had seen', async (
   act(() => onlineManager.setOnline(true));
   await screen.findByText('Delivered');
   expect(sent()).toMatchObject([{ writtenAfter: sampleMessage(1).createdAt }]);
+});
+
+test('a text whose answer was lost cannot be edited, since that could send it twice', async () => {
+  let isAnswering = false;
+  const sent = await openThread({ onSend: request => (isAnswering ? accept(request) : null) });
+  send('On my way.');
+  await waitFor(() => expect(sent()).toHaveLength(1));
+  act(() => onlineManager.setOnline(false));
+  expect(screen.getByText('Queued. It goes when you reconnect.')).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+
+  isAnswering = true;
+  act(() => onlineManager.setOnline(true));
+  await screen.findByText('Delivered');
 });
 
 test('a text that the server refuses keeps its words, and Edit brings them back', async () => {

@@ -31,10 +31,8 @@ function Subtitle({ contact, assigneeId, status }: Thread): ReactElement {
     status === 'closed' && t('thread.closed'),
     contact.smsOptOut && t('thread.optedOut'),
   ];
-  const reach =
-    contact.named && contact.phone
-      ? formatPhone(contact.phone, country)
-      : t(`common.contactType.${contact.type}`);
+  const number = contact.phone ? formatPhone(contact.phone, country) : t('thread.to.noNumber');
+  const reach = contact.named ? number : t('thread.noName');
   return (
     <>
       {states.map(state => state && `${state} · `)}

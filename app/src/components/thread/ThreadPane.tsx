@@ -11,6 +11,7 @@ import type { ThreadParams } from '../../navigation/routes';
 import { EmptyState } from '../common/EmptyState';
 import { Awaiting } from '../common/QueryView';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { MatchNotice } from '../contacts/merge/MatchNotice';
 import { LeadPrompt } from '../inbox/LeadPrompt';
 import { Composer } from './composer/Composer';
 import { ThreadHeader } from './ThreadHeader';
@@ -65,6 +66,7 @@ export function ThreadPane({
       <View className="flex-1 bg-white" style={{ paddingBottom: bottom }}>
         <ThreadHeader thread={thread} onBack={onBack} />
         <LeadPrompt contact={thread.contact} />
+        <MatchNotice contact={thread.contact} className="px-4 pt-2 desk:px-5" />
         <Timeline
           key={messageId}
           thread={thread}

@@ -63,12 +63,13 @@ function post(item: OutboxItem): Promise<Message> {
 
 /** Returns false if the item must be tried again later. */
 async function deliver(item: OutboxItem): Promise<boolean> {
+  if (!item.inDoubt) changeInOutbox(item.clientId, { inDoubt: true });
   try {
     acceptMessage(await post(item));
   } catch (cause) {
     const error = toApiError(cause);
     if (isPassingFault(error) || error.status === 401) return false;
-    changeInOutbox(item.clientId, { refusal: error.message });
+    changeInOutbox(item.clientId, { refusal: error.message, inDoubt: false });
     refusedTextListeners.notify(item, error);
   }
   return true;

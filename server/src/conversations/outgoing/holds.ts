@@ -39,8 +39,8 @@ export async function flagUnsent(tx: Tx, reply: MessageRow): Promise<void> {
 
 /** Stops a queued reply until someone sends or discards it. */
 export async function holdReply(tx: Tx, reply: MessageRow, holdReason: HoldReason): Promise<void> {
-  // One that was scheduled long ago comes down to where it will be seen.
-  const createdAt = reply.sendAt === null ? reply.createdAt : tx.now;
+  // One that was scheduled long ago comes down to where it will be seen: below what held it.
+  const createdAt = reply.sendAt === null ? reply.createdAt : tx.now + 1;
   const held = { holdReason, createdAt, sendAt: null, dueAt: null, claimedAt: null };
   await flagUnsent(tx, await reviseMessage(tx, reply, held));
 }

@@ -44,11 +44,12 @@ function deliveryOf(
     return { icon: 'pause-circle', color: 'warning', text, actions: ['release', ...undo] };
   }
   if (unsent && !online) {
+    const actions = unsent.inDoubt ? [] : undo;
     return {
       icon: 'cloud-off-outline',
       color: 'secondary',
       text: t('thread.status.offline'),
-      actions: undo,
+      actions,
     };
   }
   if (!sendAt)
