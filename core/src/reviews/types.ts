@@ -12,3 +12,28 @@ export interface Review {
   url: string | null;
   canReply: boolean;
 }
+
+/** Someone who was invited shortly before a review under a name like theirs. */
+export interface LikelyAuthor {
+  inviteId: string;
+  name: string;
+  invitedAt: IsoTime;
+}
+
+export interface ListedReview extends Review {
+  messageId: string | null;
+  unanswered: boolean;
+  /** Staff added or imported it, so staff can remove it. */
+  removable: boolean;
+  /** The name of the person whose invitation it is credited to. */
+  creditedTo: string | null;
+  likelyAuthors: LikelyAuthor[];
+}
+
+export interface ReviewImportResult {
+  created: number;
+  /** Reviews that were here already. */
+  known: number;
+  skipped: { row: number; message: string }[];
+  warnings: { row: number; message: string }[];
+}

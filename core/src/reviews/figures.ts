@@ -1,0 +1,61 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import type { IsoTime } from '../common/types';
+
+export const PERIODS = ['7d', '4w', '6m', '12m'] as const;
+export type Period = (typeof PERIODS)[number];
+
+/** What came of the invitations that were sent in some span. */
+export interface Funnel {
+  sent: number;
+  delivered: number;
+  clicked: number;
+  reviewed: number;
+}
+
+export interface ReviewFigures extends Funnel {
+  bars: (Funnel & { from: IsoTime })[];
+  /** Of every review posted in the period, invited or not. */
+  rating: { count: number; average: number | null; previousAverage: number | null };
+  totals: { invites: number; reviews: number; unanswered: number };
+}
+
+/** With no `days`, each bar is a calendar month. */
+export const PERIOD_BARS: Record<Period, { count: number; days?: number }> = {
+  '7d': { count: 7, days: 1 },
+  '4w': { count: 4, days: 7 },
+  '6m': { count: 6 },
+  '12m': { count: 12 },
+};
+
+export interface Span {
+  from: number;
+  until: number;
+}
+
+export interface PeriodSpans {
+  bars: Span[];
+  whole: Span;
+  /** As many bars again, just before. */
+  previous: Span;
+}
+
+/** Bars meet at midnight in the time zone, and the last one holds `now`. */
+export function spansOf(period: Period, now: number, timeZone: string): PeriodSpans {
+  const { count, days } = PERIOD_BARS[period];
+  const local = new TZDate(now, timeZone);
+  const edge = (barsBack: number): number =>
+    (days
+      ? startOfDay(addDays(local, 1 - barsBack * days))
+      : addMonths(startOfMonth(local), 1 - barsBack)
+    ).getTime();
+  const span = (from: number, until: number): Span => ({ from: edge(from), until: edge(until) });
+  return {
+    bars: Array.from({ length: count }, (_, index) => span(count - index, count - index - 1)),
+    whole: span(count, 0),
+    previous: span(2 * count, count),
+  };
+}
