@@ -17,6 +17,7 @@ export interface Funnel {
 }
 
 export interface ReviewFigures extends Funnel {
+  period: Period;
   bars: (Funnel & { from: IsoTime })[];
   /** Of every review posted in the period, invited or not. */
   rating: { count: number; average: number | null; previousAverage: number | null };

@@ -44,7 +44,7 @@ export interface InvitePreview {
   countsClicks: boolean;
 }
 
-/** Null stands for more than one request can invite. */
+/** Null stands for more than fit on the largest page. */
 export type CandidateCounts = Record<'ready' | Contact['type'], number | null>;
 
 export interface CandidateSelection {

@@ -4,6 +4,7 @@ import { idField, pageQuerySchema, textField, tidied, timeField } from '../commo
 import type { Phrase } from '../common/language';
 import { LIMITS } from '../common/limits';
 import { CONTACT_TYPES } from '../contacts/types';
+import { fileQuerySchema } from '../imports/files';
 import { placeholdersIn } from '../texting/template';
 import { PERIODS } from './figures';
 import { PAUSE_CAUSES } from './invites';
@@ -92,6 +93,8 @@ export const reviewSchema = object({
     url => !url || readWebLink(url) === url,
   ),
 });
+
+export const reviewImportSchema = fileQuerySchema.shape({ dryRun: boolean().default(false) });
 
 /** Null says that none of the suggested people wrote it. */
 export const authorSchema = object({ inviteId: idField().nullable().defined() });

@@ -1,4 +1,5 @@
 import type { IsoTime } from '../common/types';
+import type { RowNote } from '../imports/files';
 
 export interface Review {
   id: string;
@@ -34,6 +35,6 @@ export interface ReviewImportResult {
   created: number;
   /** Reviews that were here already. */
   known: number;
-  skipped: { row: number; message: string }[];
-  warnings: { row: number; message: string }[];
+  skipped: RowNote[];
+  warnings: RowNote[];
 }

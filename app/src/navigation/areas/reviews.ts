@@ -1,5 +1,4 @@
-import type { Area } from '../area';
-import { UnbuiltScreen } from '../UnbuiltScreen';
+import { lazyScreen, type Area } from '../area';
 
 declare module '../routes' {
   interface StackRoutes {
@@ -9,7 +8,17 @@ declare module '../routes' {
 
 export const reviewsArea: Area = {
   screens: {
-    Reviews: { component: UnbuiltScreen, path: 'reviews' },
-    AskForReviews: { component: UnbuiltScreen, path: 'reviews/ask', lists: ['contactIds'] },
+    Reviews: {
+      component: lazyScreen(() => import('../../screens/reviews/ReviewsScreen'), 'ReviewsScreen'),
+      path: 'reviews',
+    },
+    AskForReviews: {
+      component: lazyScreen(
+        () => import('../../screens/reviews/AskForReviewsScreen'),
+        'AskForReviewsScreen',
+      ),
+      path: 'reviews/ask',
+      lists: ['contactIds'],
+    },
   },
 };
