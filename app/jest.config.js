@@ -8,7 +8,6 @@ const UNTRANSPILED = [
   '@reduxjs',
   'immer',
   'react-redux',
-  '@shopify/flash-list',
   'standard-navigation',
   'uqr',
 ];
