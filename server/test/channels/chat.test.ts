@@ -8,13 +8,14 @@ import {
 import type { ErrorBody, Page } from '@home-care-crm/core/common/types';
 import type { Contact } from '@home-care-crm/core/contacts/types';
 import type { Attachment } from '@home-care-crm/core/conversations/message';
-import { io } from 'socket.io-client';
+import { io, type Socket } from 'socket.io-client';
 import { expect, onTestFinished, test } from 'vitest';
 import type { Agency } from '../../../scripts/support/agency';
 import { MINUTE } from '../../src/platform/clock';
 import { inbox, reply, timeline } from '../support/conversation';
 import { eventually } from '../support/listener';
-import { serverForFile, type Answer, type TestServer } from '../support/testServer';
+import { newStorage, postgresUrl } from '../support/storage';
+import { serverForFile, TestServer, type Answer } from '../support/testServer';
 import { PDF, PNG } from './samples';
 
 const server = serverForFile();
@@ -39,6 +40,19 @@ class Visitor {
     const { name } = { ...INTRO, ...intro };
     expect((await this.ask('POST', 'start', { ...INTRO, ...intro })).status).toBe(201);
     return (await this.agency.findThread(name)).id;
+  }
+
+  async connect(): Promise<{ socket: Socket; heard: unknown[] }> {
+    const socket = io(this.at.url + VISITOR_NAMESPACE, {
+      auth: { agency: this.agency.business.id, token: this.accessToken },
+      transports: ['websocket'],
+      forceNew: true,
+    });
+    onTestFinished(() => void socket.close());
+    const heard: unknown[] = [];
+    socket.onAny((...event) => heard.push(event));
+    await eventually(() => expect(socket.connected).toBe(true));
+    return { socket, heard };
   }
 
   async chat(): Promise<VisitorMessage[]> {
@@ -121,15 +135,7 @@ test('a connected visitor is present and hears of replies; one who has gone is n
   const threadId = await visitor.start({ phone: '202-555-0177' });
   const presence = async (): Promise<VisitorPresence | undefined> =>
     (await agency.api.get<Page<VisitorPresence>>(`/threads/${threadId}/visitors`)).items[0];
-  const socket = io(server.url + VISITOR_NAMESPACE, {
-    auth: { agency: agency.business.id, token: visitor.accessToken },
-    transports: ['websocket'],
-    forceNew: true,
-  });
-  onTestFinished(() => void socket.close());
-  const heard: unknown[] = [];
-  socket.onAny((...event) => heard.push(event));
-  await eventually(() => expect(socket.connected).toBe(true));
+  const { socket, heard } = await visitor.connect();
 
   await server.settle(MINUTE);
   expect(await presence()).toMatchObject({ present: true, claimedPhone: '+12025550177' });
@@ -177,4 +183,26 @@ test('a flood is refused with a time to wait, and the visitor next door is not',
   expect(Number(refused[0]?.headers.get('retry-after'))).toBeGreaterThan(0);
   expect(await timeline(agency, threadId)).toHaveLength(41);
   expect((await say(neighbour)).status).toBe(201);
+});
+
+test.runIf(postgresUrl)('a visitor on one server is seen and answered from another', async () => {
+  const { environment } = await newStorage();
+  const [staffSide, visitorSide] = [
+    new TestServer({ environment }),
+    new TestServer({ environment }),
+  ];
+  for (const side of [staffSide, visitorSide]) {
+    await side.start();
+    onTestFinished(() => side.close());
+  }
+  const agency = await staffSide.agency();
+  const visitor = new Visitor(agency, visitorSide);
+  const threadId = await visitor.start();
+  const { heard } = await visitor.connect();
+  await staffSide.settle(MINUTE);
+  await expect
+    .poll(() => agency.api.get(`/threads/${threadId}/visitors`))
+    .toMatchObject({ items: [{ present: true }] });
+  await reply(agency, threadId, 'Hello', CHAT);
+  await eventually(() => expect(heard).toEqual([[CHAT_CHANGED]]));
 });

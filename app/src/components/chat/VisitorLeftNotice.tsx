@@ -6,6 +6,7 @@ import { useNumberAdoption, useVisitor } from '../../hooks/channels/useVisitor';
 import { useAccount } from '../../hooks/useAccount';
 import { openScreen } from '../../navigation/navigate';
 import type { ApiError } from '../../services/api/ApiError';
+import { Button } from '../common/Button';
 import { askToConfirm } from '../common/Confirm';
 import { Notice } from '../common/Notice';
 import { toast } from '../common/Toasts';
@@ -47,13 +48,16 @@ export function VisitorLeftNotice({ thread, onText }: VisitorLeftProps): ReactEl
     if (agreed) adoption.mutate(phone, { onSuccess: onText, onError: explain });
   }
 
-  const action = { label: t('channels.visitor.text', { number }), onPress: () => void text() };
   return (
-    <Notice
-      tone="warning"
-      icon="account-clock-outline"
-      text={t('channels.visitor.left')}
-      action={phone && businessNumber && !contact.smsOptOut ? action : undefined}
-    />
+    <Notice tone="warning" icon="account-clock-outline" text={t('channels.visitor.left')}>
+      {phone && businessNumber && !contact.smsOptOut ? (
+        <Button
+          variant="link"
+          className="-mb-2 self-start"
+          label={t('channels.visitor.text', { number })}
+          onPress={() => void text()}
+        />
+      ) : null}
+    </Notice>
   );
 }

@@ -3,8 +3,8 @@ import {
   VISITOR_NAMESPACE,
   type VisitorPresence,
 } from '@home-care-crm/core/chat/types';
-import { object } from 'yup';
 import { idField } from '@home-care-crm/core/common/fields';
+import { object } from 'yup';
 import { identitiesOf } from '../../contacts/identities';
 import { isoTime, SECOND } from '../../platform/clock';
 import type { Context, Tx } from '../../platform/context';

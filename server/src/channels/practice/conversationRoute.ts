@@ -24,6 +24,8 @@ export const practiceConversationRoute = route({
     const played = await db
       .selectFrom('identities')
       .where(eb => eb.and({ businessId, ...key }))
+      // Every practice source starts with that word, which lets the index skip the real ones.
+      .$if(!byNumber, named => named.where(eb => eb.between('source', 'practice', 'practicf')))
       .select(eb => [
         'id',
         eb
