@@ -1,9 +1,8 @@
-import { wordsOf } from '@home-care-crm/core/common/words';
 import { contactChanged, contactsCreated } from '../contacts/hooks';
 import type { Reaction, Tx } from '../platform/context';
 import { inBatches } from '../platform/database/batches';
 import type { ContactRow } from '../platform/database/tables/contacts';
-import { nameTerms, numberTerms } from './terms';
+import { emailTerm, nameTerms, numberTerms } from './terms';
 
 async function indexContacts(tx: Tx, contacts: ContactRow[]): Promise<void> {
   const { db, businessId } = tx;
@@ -11,7 +10,7 @@ async function indexContacts(tx: Tx, contacts: ContactRow[]): Promise<void> {
     const terms = new Map(
       batch.map(({ id, name, named, email }) => [
         id,
-        [...(named ? nameTerms(name) : []), ...wordsOf(email?.split('@')[0] ?? '')],
+        [...(named ? nameTerms(name) : []), ...(email ? [emailTerm(email)] : [])],
       ]),
     );
     const numbers = await db

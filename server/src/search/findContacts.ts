@@ -49,8 +49,7 @@ export async function contactMatcher(scope: BusinessScope, query = ''): Promise<
 
   const eachWord = prefixesOf(query).map(prefixes => holders(scope.businessId, prefixes));
   if (eachWord.length === 0) return () => sql`1 = 0`;
-  const everyWord = eachWord.length > 1 ? [sql`${sql.join(eachWord, sql` intersect `)}`] : [];
-  for (const found of [...eachWord, ...everyWord]) {
+  for (const found of eachWord) {
     if ((await countUpToFew(scope, found)) === FEW) continue;
     const rest = (idColumn: string): Condition[] =>
       eachWord.length > 1 ? [matchesOneByOne(idColumn, query)] : [];

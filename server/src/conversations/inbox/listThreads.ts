@@ -3,9 +3,8 @@ import type { InboxFilter } from '@home-care-crm/core/conversations/inboxView';
 import type { Thread } from '@home-care-crm/core/conversations/thread';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Tables } from '../../platform/database/db';
-import { newestFirst, readPage, type PageOrder } from '../../platform/database/paging';
-import type { ThreadRow } from '../../platform/database/tables/conversations';
-import { withContacts } from './present';
+import { newestFirst, readPage } from '../../platform/database/paging';
+import { loadThreads } from './loadThreads';
 import { viewCondition, type InboxCall } from './viewConditions';
 
 const INDEXES: Record<InboxFilter, string> = {
@@ -13,12 +12,6 @@ const INDEXES: Record<InboxFilter, string> = {
   unread: 'threadsUnread',
   'needs-reply': 'threadsWaiting',
   mine: 'threadsAssigned',
-};
-
-const LONGEST_WAIT_FIRST: PageOrder<ThreadRow, 'waitingSince' | 'id'> = {
-  ...newestFirst('waitingSince'),
-  direction: 'asc',
-  keyOf: ({ waitingSince, id }) => [waitingSince ?? 0, id],
 };
 
 function threadsByIndex({ ctx, query }: InboxCall): SelectQueryBuilder<Tables, 'threads', object> {
@@ -30,11 +23,16 @@ function threadsByIndex({ ctx, query }: InboxCall): SelectQueryBuilder<Tables, '
 
 export async function listThreads(call: InboxCall): Promise<Page<Thread>> {
   const { query, actor } = call;
+  const byWait = query.filter === 'needs-reply';
+  const time = byWait ? 'waitingSince' : 'lastMessageAt';
   const threads = threadsByIndex(call)
-    .selectAll()
+    .select(['id', 'version', sql.ref<number>(time).as('time')])
     .where('businessId', '=', call.businessId)
     .where(viewCondition({ status: 'open', ...query }, actor.userId));
-  const order = query.filter === 'needs-reply' ? LONGEST_WAIT_FIRST : newestFirst('lastMessageAt');
-  const { items, nextCursor } = await readPage(threads, order, query);
-  return { items: await withContacts(call.db, items), nextCursor };
+  const { items, nextCursor } = await readPage(
+    threads,
+    { ...newestFirst('time'), columns: [time, 'id'], direction: byWait ? 'asc' : 'desc' },
+    query,
+  );
+  return { items: await loadThreads(call.ctx, items), nextCursor };
 }

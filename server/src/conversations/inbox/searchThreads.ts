@@ -7,29 +7,28 @@ import {
   readPage,
   writeCursor,
 } from '../../platform/database/paging';
-import type { ThreadRow } from '../../platform/database/tables/conversations';
 import { excerptOf } from '../../search/excerpt';
 import { contactMatcher, matchesOneByOne } from '../../search/findContacts';
 import { findMessages, type FoundMessage } from '../../search/findMessages';
 import { soughtWords } from '../../search/terms';
-import { withContacts } from './present';
+import { loadThreads, type ThreadVersion } from './loadThreads';
 import { viewCondition, type InboxCall } from './viewConditions';
 
 /** Stands for the thread's id in a cursor, once the results have moved on to messages. */
 const IN_MESSAGES = '';
 
-type Hit = FoundMessage & { thread: ThreadRow };
+type Hit = FoundMessage & { thread: ThreadVersion };
 
 async function byPerson(call: InboxCall): Promise<Page<Thread>> {
   const { db, query, actor } = call;
   const matches = await contactMatcher(call, query.q);
   const threads = db
     .selectFrom('threads')
-    .selectAll()
+    .select(['id', 'version', 'lastMessageAt'])
     .where(viewCondition(query, actor.userId))
     .where(matches('threads.contactId', 'threads.businessId'));
   const { items, nextCursor } = await readPage(threads, newestFirst('lastMessageAt'), query);
-  return { items: await withContacts(db, items), nextCursor };
+  return { items: await loadThreads(call.ctx, items), nextCursor };
 }
 
 async function inViewAndNotByPerson(call: InboxCall, found: FoundMessage[]): Promise<Hit[]> {
@@ -37,7 +36,7 @@ async function inViewAndNotByPerson(call: InboxCall, found: FoundMessage[]): Pro
   const ids = found.map(({ threadId }) => threadId);
   const threads = await call.db
     .selectFrom('threads')
-    .selectAll()
+    .select(['id', 'version'])
     .where('id', 'in', ids)
     .where(viewCondition(call.query, call.actor.userId))
     .where(eb => eb.not(eb.parens(matchesOneByOne('threads.contactId', call.query.q ?? ''))))
@@ -81,11 +80,11 @@ async function byWords(call: InboxCall, before: number, limit: number): Promise<
     .where('id', 'in', ids)
     .execute();
   const rows = items.map(({ thread }) => thread);
-  const threads = await withContacts(call.db, rows);
-  for (const thread of threads) {
+  const threads = (await loadThreads(call.ctx, rows)).map(thread => {
     const message = messages.find(({ threadId }) => threadId === thread.id);
-    thread.hit = message && { messageId: message.id, excerpt: excerptOf(message.body, words) };
-  }
+    const hit = message && { messageId: message.id, excerpt: excerptOf(message.body, words) };
+    return { ...thread, hit };
+  });
   return { items: threads, nextCursor };
 }
 

@@ -56,6 +56,7 @@ export function sqliteDialect(dataDir: string): Dialect {
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  file.pragma('cache_size = -40000');
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
     memoMethod: source => file.prepare(source),

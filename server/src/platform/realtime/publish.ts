@@ -6,6 +6,9 @@ export type Published = [name: string, payload: object];
 
 const BETWEEN_SERVERS = 'business-events';
 
+/** A command has no adapter. Clients learn of its changes from the heartbeat. */
+const sharing = new WeakSet<Context>();
+
 function emitHere({ io }: Context, businessId: string, events: Published[]): void {
   const staff = io.local.to(businessRoom(businessId));
   for (const [name, payload] of events) staff.emit(name, payload);
@@ -15,7 +18,7 @@ function emitHere({ io }: Context, businessId: string, events: Published[]): voi
 export function publishEvents(ctx: Context, businessId: string, events: Published[]): void {
   if (events.length === 0) return;
   emitHere(ctx, businessId, events);
-  if (ctx.pool) ctx.io.serverSideEmit(BETWEEN_SERVERS, businessId, events);
+  if (sharing.has(ctx)) ctx.io.serverSideEmit(BETWEEN_SERVERS, businessId, events);
 }
 
 /** The adapter never gives back a connection that it lost, which would drain the pool. */
@@ -43,6 +46,7 @@ export async function shareEventsAcrossServers(ctx: Context): Promise<void> {
       errorHandler: err => log.warn({ err }, 'An event did not reach the other servers'),
     }),
   );
+  sharing.add(ctx);
   io.on(BETWEEN_SERVERS, (businessId: string, events: Published[]) =>
     emitHere(ctx, businessId, events),
   );
