@@ -36,6 +36,7 @@ function saveDurations({ db, clock, log }: Context): void {
     .set({ durationSec: sql<number>`cast((${clock.now()} - "answeredAt") / 1000 as integer)` })
     .where('endedAt', 'is', null)
     .where('answeredAt', 'is not', null)
+    .where('practice', '=', 0)
     .execute()
     .catch((err: unknown) => log.warn({ err }, "Saving calls' durations failed"));
 }

@@ -5,7 +5,7 @@ const REASONS = {
   no_business_number: {
     status: 422,
     en: 'Connect a business number before you call.',
-    es: 'Conecta un número de empresa antes de llamar.',
+    es: 'Conecta el número del negocio antes de llamar.',
   },
   no_phone: {
     status: 422,

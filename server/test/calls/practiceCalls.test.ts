@@ -183,3 +183,16 @@ test('the text back is off by default, then goes once a day and never past an op
   ]);
   expect((await threadNow(nextDay, threadId)).waitingSince).not.toBeNull();
 });
+
+test('calls follow their contact through a merge, and go with them', async () => {
+  const agency = await server.agency();
+  const kept = await agency.api.post<Contact>('/contacts', { name: 'Dana Whitlock' });
+  const { id, contactId } = await ring(agency);
+  await agency.api.post(`/contacts/${kept.id}/merge`, { otherId: contactId });
+  await server.settle(25_000);
+  expect(await callLog(agency)).toMatchObject([
+    { id, outcome: 'missed', threadId: kept.threadId, contactName: 'Dana Whitlock' },
+  ]);
+  await agency.api.delete(`/contacts/${kept.id}`);
+  expect(await callLog(agency)).toEqual([]);
+});

@@ -21,11 +21,12 @@ const KINDS = {
   unanswered: { name: 'phone-outgoing', color: 'secondary' },
   missed: { name: 'phone-missed', color: 'danger' },
   voicemail: { name: 'voicemail', color: 'danger' },
+  ringing: { name: 'phone-ring', color: 'success' },
   live: { name: 'phone-in-talk', color: 'success' },
 } as const;
 
 function kindOf({ direction, outcome, endedAt }: LoggedCall): keyof typeof KINDS {
-  if (endedAt === null) return 'live';
+  if (endedAt === null) return outcome ? 'live' : 'ringing';
   if (outcome === 'voicemail') return outcome;
   if (outcome === 'missed') return direction === 'in' ? 'missed' : 'unanswered';
   return direction;
@@ -39,12 +40,13 @@ export function CallLogRow({ call }: { call: LoggedCall }): ReactElement {
   const { phone, threadId } = call;
   const kind = kindOf(call);
   const isMissed = kind === 'missed' || kind === 'voicemail';
-  const length = kind !== 'live' && call.outcome !== 'missed' && formatDuration(call.durationSec);
+  const isOver = call.endedAt !== null;
+  const length = isOver && call.outcome !== 'missed' && formatDuration(call.durationSec);
   const summary = [t(`calls.kind.${kind}`), length, call.userName].filter(Boolean).join(' · ');
 
   return (
     <Card>
-      <View className="flex-row items-center pr-3">
+      <View className="flex-row items-center">
         <Touchable
           feel="card"
           className="flex-1 flex-row items-center gap-3 rounded-2xl p-3"
@@ -52,9 +54,14 @@ export function CallLogRow({ call }: { call: LoggedCall }): ReactElement {
         >
           <Avatar name={phone ? name : ''} />
           <View className="flex-1 gap-0.5">
-            <AppText variant="strong" numberOfLines={1}>
-              {name}
-            </AppText>
+            <View className="flex-row items-center gap-2">
+              <AppText variant="strong" numberOfLines={1} className="flex-1">
+                {name}
+              </AppText>
+              <AppText variant="caption" color="quiet">
+                {formatRecent(call.startedAt)}
+              </AppText>
+            </View>
             <View className="flex-row items-center gap-1">
               <Icon {...KINDS[kind]} size={16} />
               <AppText
@@ -67,14 +74,12 @@ export function CallLogRow({ call }: { call: LoggedCall }): ReactElement {
               </AppText>
             </View>
           </View>
-          <AppText variant="caption" color="quiet">
-            {formatRecent(call.startedAt)}
-          </AppText>
         </Touchable>
-        {phone && !isMissed && kind !== 'live' && (
+        {phone && !isMissed && isOver && (
           <IconButton
             variant="tint"
             icon="phone-outline"
+            className="mr-3"
             label={t('calls.callName', { name })}
             disabled={!isOnline}
             onPress={() => placeCall({ phone })}

@@ -35,8 +35,8 @@ export function CallOverlay(): ReactElement {
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-0 items-center gap-2 px-4"
-      style={{ top: top + 8 }}
+      className="absolute inset-0 items-center px-4"
+      style={{ paddingTop: top + 28 }}
     >
       {own && <OwnCall key={own.id} known={own} />}
       {ringing && (

@@ -12,6 +12,7 @@ import { toast } from '../common/Toasts';
 import { Touchable } from '../common/Touchable';
 import { CallSheet } from './CallSheet';
 
+/** A tab on the screen's edge, clear of headers and of the composer. */
 function FoldedCall({ call }: { call: LoggedCall }): ReactElement {
   const { t } = useTranslation();
   const { name } = useOtherParty(call);
@@ -19,7 +20,7 @@ function FoldedCall({ call }: { call: LoggedCall }): ReactElement {
   return (
     <Touchable
       aria-label={t('calls.backToCall', { name })}
-      className="min-h-11 flex-row items-center gap-2 rounded-full bg-success px-4"
+      className="absolute right-0 top-44 min-h-11 flex-row items-center gap-2 rounded-l-full bg-success pl-4 pr-3"
       style={SHADOWS.floating}
       onPress={() => showCall(true)}
     >

@@ -44,9 +44,9 @@ function PracticeCall({ call }: { call: LoggedCall }): ReactElement {
   );
 }
 
-/** Practice calls as the contact's phone shows them: those of one number, or all. */
-export function PracticeCalls({ phone }: { phone?: string | null }): ReactElement[] {
+/** Practice calls as the contact's phone shows them. */
+export function PracticeCalls(): ReactElement[] {
   return useLiveCalls()
-    .filter(call => call.practice && (!phone || call.phone === phone))
+    .filter(call => call.practice)
     .map(call => <PracticeCall key={call.id} call={call} />);
 }

@@ -1,5 +1,6 @@
 import type { CallQuery } from '@home-care-crm/core/calls/schemas';
 import { formatPhone } from '@home-care-crm/core/contacts/phone';
+import { LINE_STATES } from '@home-care-crm/core/lines/lineState';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -13,9 +14,11 @@ import { PagedList } from '../../components/common/PagedList';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ConnectNumberPrompt } from '../../components/numbers/ConnectNumberPrompt';
 import { useCallLog } from '../../hooks/calls/useCalls';
+import { useLineStates } from '../../hooks/numbers/useLineStates';
 import { useAccount } from '../../hooks/useAccount';
 import { useLayout } from '../../hooks/useLayout';
 import { useOnline } from '../../hooks/useOnline';
+import { say } from '../../i18n/language';
 import { goBack } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -39,11 +42,19 @@ function CallLog({ filter }: Pick<CallQuery, 'filter'>): ReactElement {
   );
 }
 
+function LineNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  const state = useLineStates().data?.voice;
+  if (!isOnline) return <Notice tone="warning" text={t('calls.offline')} />;
+  if (!state || state === 'up') return null;
+  return <Notice tone="warning" text={t('calls.lineDown', { reason: say(LINE_STATES[state]) })} />;
+}
+
 /** The call log and the keypad: side by side at a desk, one at a time on a phone. */
 function LogAndKeypad({ phone }: { phone?: string }): ReactElement {
   const { t } = useTranslation();
   const { isDesk } = useLayout();
-  const isOnline = useOnline();
   const [filter, setFilter] = useState<CallQuery['filter']>('all');
   const [wantsKeypad, setWantsKeypad] = useState(phone !== undefined);
   const [typed, setTyped] = useState(phone ?? '');
@@ -58,7 +69,7 @@ function LogAndKeypad({ phone }: { phone?: string }): ReactElement {
     <View className="w-full max-w-5xl flex-1 flex-row self-center">
       <View className="flex-1">
         <View className="gap-2 px-4 py-2">
-          {!isOnline && <Notice tone="warning" text={t('calls.offline')} />}
+          <LineNotice />
           <ChipRow>
             {FILTERS.map(name => (
               <Chip

@@ -10,12 +10,14 @@ export const HEADSET_TONE = 1500;
 
 export interface Headset {
   hasHeard(hertz: number): boolean;
+  /** Resolves once it has sent this much more sound. */
+  speakFor(seconds: number): Promise<void>;
   close(): Promise<void>;
 }
 
 /** Stands in for the app's WebRTC end, on loopback. It says one tone and keeps what it hears. */
 export async function connectHeadset(
-  exchange: (offer: string) => Promise<string | null>,
+  exchange: (offer: string) => Promise<string>,
 ): Promise<Headset> {
   // Given no STUN server, werift asks a public one. So it gets a socket of ours, and then none.
   const stun = createSocket('udp4');
@@ -38,7 +40,7 @@ export async function connectHeadset(
   await connection.setLocalDescription(await connection.createOffer());
   const connected = connection.connectionStateChange.watch(state => state === 'connected');
   const sdp = await exchange(connection.localDescription?.sdp ?? '');
-  await connection.setRemoteDescription({ type: 'answer', sdp: sdp ?? '' });
+  await connection.setRemoteDescription({ type: 'answer', sdp });
   await connected;
   const stream = new RtpStream();
   const stopSpeaking = play(
@@ -49,6 +51,11 @@ export async function connectHeadset(
 
   return {
     hasHeard: hertz => holdsTone(g711.mulaw.decode(Buffer.concat(heard)), hertz),
+    speakFor: seconds =>
+      new Promise(resolve => {
+        const onEnd = (): void => resolve(stop());
+        const stop = play(tone([], seconds), () => undefined, { onEnd });
+      }),
     async close() {
       stopSpeaking();
       stun.close();

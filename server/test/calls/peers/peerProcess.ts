@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 
 export interface PeerProcess {
@@ -9,12 +10,22 @@ export interface PeerProcess {
   stop(): Promise<void>;
 }
 
-export async function freePort(host: string): Promise<number> {
+async function isFree(host: string, port: number): Promise<boolean> {
   const server = createServer();
-  await once(server.listen(0, host), 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
+  try {
+    await once(server.listen(port, host), 'listening');
+    return true;
+  } catch {
+    return false;
+  } finally {
+    await new Promise(resolve => server.close(resolve));
+  }
+}
+
+/** Below the ports that the system hands out, and with the next one free too: baresip takes both. */
+export async function freePort(host: string): Promise<number> {
+  const port = 10_000 + 2 * randomInt(5000);
+  return (await isFree(host, port)) && (await isFree(host, port + 1)) ? port : freePort(host);
 }
 
 export function startPeer(program: string, args: string[]): PeerProcess {

@@ -19,9 +19,10 @@ export interface PhoneEvent {
 
 export interface Phone {
   dial(number: string): void;
-  command(name: 'accept' | 'hangup' | 'hold' | 'resume'): void;
+  command(name: 'accept' | 'hangup'): void;
   events(type: string): PhoneEvent[];
   hasHeard(hertz: number): boolean;
+  secondsHeard(): number;
   stop(): Promise<void>;
 }
 
@@ -65,6 +66,10 @@ export async function startPhone(carrier: Carrier, number: string, codec = 'PCMU
     const json = JSON.stringify({ command, params });
     control.write(`${json.length}:${json},`);
   };
+  const recordings = (): Int16Array[] =>
+    readdirSync(folder)
+      .filter(name => name.endsWith('-dec.wav'))
+      .map(name => samplesOf(readFileSync(join(folder, name))));
 
   return {
     dial: dialled => send('dial', `sip:${dialled}@${carrier.address}`),
@@ -73,10 +78,8 @@ export async function startPhone(carrier: Carrier, number: string, codec = 'PCMU
       [...received.matchAll(/\d+:(\{.*?\}),(?=\d+:|$)/g)]
         .map(([, json = '']) => JSON.parse(json) as PhoneEvent)
         .filter(event => event.type === type),
-    hasHeard: hertz =>
-      readdirSync(folder)
-        .filter(name => name.endsWith('-dec.wav'))
-        .some(name => holdsTone(samplesOf(readFileSync(join(folder, name))), hertz)),
+    hasHeard: hertz => recordings().some(samples => holdsTone(samples, hertz)),
+    secondsHeard: () => recordings().reduce((sum, samples) => sum + samples.length / 8000, 0),
     async stop() {
       control.destroy();
       await peer.stop();
