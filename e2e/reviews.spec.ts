@@ -91,7 +91,7 @@ test('from a thread to an invitation, its link, a review and the figures', async
   await page.getByRole('dialog').getByRole('button', { name: 'Ask for a review' }).click();
   await expect(page.getByRole('button', { name: /Send at 8:00/ })).toBeEnabled();
   await expectAccessible(page);
-  await shoot(page, 'reviews-ask-one');
+
   await page.getByRole('button', { name: 'Send now' }).click();
   await expect(page.getByText('Review invitation')).toBeVisible();
 
@@ -111,6 +111,7 @@ test('from a thread to an invitation, its link, a review and the figures', async
   });
   await page.getByRole('button', { name: '1 review needs a reply' }).click();
   await expectAccessible(page);
+  await shoot(page, 'reviews-suggestion');
   await page.getByRole('button', { name: 'Yes, it is Dana Whitlock' }).click();
   for (const step of ['Sent', 'Delivered', 'Clicked', 'Reviewed']) {
     await expect(page.getByRole('group', { name: `${step}: 1` })).toBeVisible();

@@ -47,7 +47,7 @@ describe('what came of invitations', () => {
     expect((await server.ask(agency.admin, 'PUT', naming, { inviteId: klein?.id })).status).toBe(
       409,
     );
-    for (const _twice of [1, 2]) await agency.api.put(naming, found?.likelyAuthors[0]);
+    await Promise.all([1, 2].map(() => agency.api.put(naming, found?.likelyAuthors[0])));
 
     expect(await reviewsOf(agency)).toMatchObject([
       { threadId: dana.threadId, creditedTo: 'Dana Whitlock', likelyAuthors: [], unanswered: true },
@@ -60,9 +60,7 @@ describe('what came of invitations', () => {
       { contactId: dana.id, review: { rating: 5, source: 'Google' } },
     ]);
 
-    const { accounts } = await agency.api.get<ContactDetail>(
-      `/contacts/${dana.id}`,
-    );
+    const { accounts } = await agency.api.get<ContactDetail>(`/contacts/${dana.id}`);
     const identityId = accounts[0]?.id;
     await agency.api.post(`/contacts/${dana.id}/split`, { identityId });
     expect(await invitesOf(agency, 'status=reviewed')).toEqual([]);

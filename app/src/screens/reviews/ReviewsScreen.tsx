@@ -8,8 +8,10 @@ import { IconButton } from '../../components/common/IconButton';
 import { ListScreen } from '../../components/common/ListScreen';
 import { SelectSheet } from '../../components/common/Select';
 import { Sheet } from '../../components/common/Sheet';
+import { AddReviewSheet } from '../../components/reviews/results/AddReviewSheet';
 import { BatchCard } from '../../components/reviews/results/BatchCard';
 import { FiguresPanel } from '../../components/reviews/results/FiguresPanel';
+import { ImportReviewsSheet } from '../../components/reviews/results/ImportReviewsSheet';
 import { NextSteps } from '../../components/reviews/results/NextSteps';
 import { QrPanel } from '../../components/reviews/results/QrPanel';
 import { ResultsList } from '../../components/reviews/results/ResultsList';
@@ -27,7 +29,7 @@ export function ReviewsScreen(): ReactElement {
   const { isDesk } = useLayout();
   const { reviewLink } = useAccount().business;
   const [period, setPeriod] = useState<Period>('4w');
-  const [open, setOpen] = useState<'period' | 'qr' | null>(null);
+  const [open, setOpen] = useState<'period' | 'qr' | 'add' | 'import' | null>(null);
   const close = (): void => setOpen(null);
   const view = useResultsView();
   const figures = useFigures(period);
@@ -65,7 +67,14 @@ export function ReviewsScreen(): ReactElement {
       <FiguresPanel query={figures} />
     </>
   );
-  const toolbar = <ResultsToolbar view={view} totals={figures.data?.totals} />;
+  const toolbar = (
+    <ResultsToolbar
+      view={view}
+      totals={figures.data?.totals}
+      onAdd={() => setOpen('add')}
+      onImport={() => setOpen('import')}
+    />
+  );
 
   return (
     <View className="flex-1 items-center bg-page">
@@ -113,6 +122,8 @@ export function ReviewsScreen(): ReactElement {
       <Sheet padded visible={open === 'qr'} title={t('reviews.qr.title')} onClose={close}>
         {reviewLink ? <QrPanel link={reviewLink} /> : <ReviewLinkNotice onLeave={close} />}
       </Sheet>
+      {open === 'add' && <AddReviewSheet onClose={close} />}
+      {open === 'import' && <ImportReviewsSheet onClose={close} />}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { readTable, type Table, type TableRow } from '../../imports/readTable';
 import { DAY } from '../../platform/clock';
 import { inBatches } from '../../platform/database/batches';
 import { Refusal } from '../../platform/errors';
-import type { OwnReview } from '../results/ownReviews';
+import type { OwnReview } from '../results/twins';
 import type { Reading } from '../scope';
 import { canBeReadBothWays, ordersProvenBy, readDate, type DateOrder } from './dates';
 

@@ -1,11 +1,7 @@
-import { TZDate } from '@date-fns/tz';
-import { wordsOf } from '@home-care-crm/core/common/words';
 import { RESULTS_KEY } from '@home-care-crm/core/reviews/queryKeys';
 import type { ReviewInput } from '@home-care-crm/core/reviews/schemas';
-import { startOfDay } from 'date-fns/startOfDay';
 import { deleteContact } from '../../contacts/store';
 import { receiveReview } from '../../conversations/inbound/receiveReview';
-import { DAY, HOUR } from '../../platform/clock';
 import type { Tx } from '../../platform/context';
 import { getOwned } from '../../platform/database/owned';
 import type { ReviewRow } from '../../platform/database/tables/reviews';
@@ -13,61 +9,41 @@ import { badInput, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { askingChanged, type Reading } from '../scope';
 import { isOnlyAReviewer } from './authors';
+import { countKnown, dayOf, twinKey, type OwnReview } from './twins';
 
 const SOURCE = 'staff';
 
-/** A review that staff bring in, by hand or from a file. */
-export type OwnReview = Pick<
-  ReviewRow,
-  'source' | 'author' | 'rating' | 'text' | 'url' | 'postedAt'
->;
-
-const dayOf = ({ business }: Reading, time: number): number =>
-  startOfDay(new TZDate(time, business.timeZone)).getTime();
-
-const wordingOf = ({ source, author, text }: OwnReview): string =>
-  [source, author, text].map(part => wordsOf(part).join(' ')).join('|');
-
-/** Files carry no ids, so a review is known by its day, rating and words, however they are typed. */
-export function twinKey(scope: Reading, review: OwnReview): string {
-  return `${dayOf(scope, review.postedAt)} ${review.rating} ${wordingOf(review)}`;
-}
-
-/** Whichever way they came: one from a connector is not added again from a file. */
-export async function findTwins(scope: Reading, review: OwnReview): Promise<ReviewRow[]> {
-  const day = dayOf(scope, review.postedAt);
-  const sameDay = await scope.db
-    .selectFrom('reviews')
-    .selectAll()
-    .where(eb => eb.and({ businessId: scope.businessId, practice: 0, rating: review.rating }))
-    .where('postedAt', '>=', day)
-    .where('postedAt', '<', dayOf(scope, day + DAY + 2 * HOUR))
-    .execute();
-  const wording = wordingOf(review);
-  return sameDay.filter(other => wordingOf(other) === wording);
-}
-
-/** It gets a contact and a thread like any review, but stays out of the inbox. */
-export async function storeOwnReview(tx: Tx, review: OwnReview): Promise<string> {
+/**
+ * It gets a contact and a thread like any review, but stays out of the inbox. Returns its id, or
+ * null if the inbound door knows it for a repeat, as when one file is sent twice at once.
+ */
+export async function storeOwnReview(
+  tx: Tx,
+  review: OwnReview,
+  twinsBefore = 0,
+): Promise<string | null> {
   const { source: sourceName, author: displayName, rating, url } = review;
-  const { message } = await receiveReview(tx, {
+  const { message, isRepeat } = await receiveReview(tx, {
     ...{ rating, url, body: review.text, createdAt: review.postedAt },
     origin: 'import',
     source: SOURCE,
+    externalId: `${twinKey(tx, review)} ${twinsBefore}`,
     canReply: false,
     identity: { kind: 'review', source: SOURCE, address: newId(), sourceName, displayName },
   });
-  return message.reviewId ?? '';
+  return isRepeat ? null : message.reviewId;
 }
 
-export async function addReview(tx: Tx, input: ReviewInput): Promise<ReviewRow> {
-  const postedAt = input.postedAt ? Date.parse(input.postedAt) : tx.now;
-  if (dayOf(tx, postedAt) > tx.now) {
+export async function addReview(scope: Reading, input: ReviewInput): Promise<ReviewRow> {
+  const postedAt = input.postedAt ? Date.parse(input.postedAt) : scope.now;
+  if (dayOf(scope, postedAt) > scope.now) {
     throw badInput({ postedAt: { en: 'This is in the future.', es: 'Esta fecha es futura.' } });
   }
   const review = { ...input, postedAt, url: input.url === '' ? null : (input.url ?? null) };
-  const [twin] = await findTwins(tx, review);
-  if (!twin) return getOwned(tx, 'reviews', await storeOwnReview(tx, review));
+  const isKnown = (await countKnown(scope, [review])).has(twinKey(scope, review));
+  const id =
+    !isKnown && (await scope.ctx.write(scope.businessId, tx => storeOwnReview(tx, review)));
+  if (id) return getOwned(scope, 'reviews', id);
   throw new Refusal(409, 'review_exists', {
     en: 'This review is here already.',
     es: 'Esta reseña ya está registrada.',

@@ -39,7 +39,7 @@ export const resultRoutes: Route[] = [
     access: 'staff',
     summary: 'Add a review by hand',
     body: reviewSchema,
-    handle: async ({ write, body }) => presentReview(await write(tx => addReview(tx, body))),
+    handle: async call => presentReview(await addReview(await reading(call), call.body)),
   }),
   route({
     method: 'POST',

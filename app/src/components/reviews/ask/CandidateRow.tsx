@@ -69,7 +69,7 @@ export function CandidateRow({
         <IconButton
           variant="bare"
           color="quiet"
-          icon={isPaused ? 'play-circle-outline' : 'pause'}
+          icon={isPaused ? 'play-circle-outline' : 'pause-circle-outline'}
           label={pauseLabel}
           className="mr-1"
           onPress={onPause}

@@ -7,7 +7,7 @@ import { Chip, ChipRow } from '../../common/Chip';
 import { SearchField } from '../../common/SearchField';
 import { SelectSheet } from '../../common/Select';
 
-const GROUPS = ['all', ...CONTACT_TYPES] as const;
+const GROUPS = ['all', ...CONTACT_TYPES, 'selected'] as const;
 
 export function PickerFilters({ picker }: { picker: Picker }): ReactElement {
   const { t } = useTranslation();
@@ -16,8 +16,12 @@ export function PickerFilters({ picker }: { picker: Picker }): ReactElement {
   const close = (): void => setOpen(null);
   const { list, counts, tag, chosen } = picker;
   const group = GROUPS.find(name => name === list);
-  const countOf = (name: keyof NonNullable<typeof counts> | 'all'): number | undefined =>
-    name === 'all' || tag ? undefined : (counts?.[name] ?? undefined);
+  const groups = GROUPS.filter(name => name !== 'selected' || chosen.length > 0);
+
+  function countOf(name: Picker['list']): number | undefined {
+    if (name === 'selected') return chosen.length;
+    return name === 'all' || tag ? undefined : (counts?.[name] ?? undefined);
+  }
 
   return (
     <>
@@ -48,19 +52,11 @@ export function PickerFilters({ picker }: { picker: Picker }): ReactElement {
             onPress={() => setOpen('tag')}
           />
         )}
-        {(chosen.length > 0 || list === 'selected') && (
-          <Chip
-            label={t('reviews.lists.selected')}
-            count={chosen.length}
-            selected={list === 'selected'}
-            onPress={() => picker.showList('selected')}
-          />
-        )}
       </ChipRow>
       <SelectSheet
         visible={open === 'group'}
         title={t('reviews.ask.show')}
-        choices={GROUPS.map(value => ({ value, label: t(`reviews.lists.${value}`) }))}
+        choices={groups.map(value => ({ value, label: t(`reviews.lists.${value}`) }))}
         value={group}
         onChange={picker.showList}
         onClose={close}

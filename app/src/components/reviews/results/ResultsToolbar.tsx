@@ -4,14 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ResultsView } from '../../../hooks/reviews/useResultsView';
-import { useLayout } from '../../../hooks/useLayout';
 import { Button } from '../../common/Button';
 import { Chip } from '../../common/Chip';
 import { IconButton } from '../../common/IconButton';
 import { SearchField } from '../../common/SearchField';
 import { SelectSheet } from '../../common/Select';
-import { AddReviewSheet } from './AddReviewSheet';
-import { ImportReviewsSheet } from './ImportReviewsSheet';
 import { INVITE_LOOKS } from './inviteFacts';
 
 const RATINGS = [5, 4, 3, 2, 1];
@@ -19,13 +16,19 @@ const RATINGS = [5, 4, 3, 2, 1];
 interface ResultsToolbarProps {
   view: ResultsView;
   totals: ReviewFigures['totals'] | undefined;
+  onAdd: () => void;
+  onImport: () => void;
 }
 
-export function ResultsToolbar({ view, totals }: ResultsToolbarProps): ReactElement {
+export function ResultsToolbar({
+  view,
+  totals,
+  onAdd,
+  onImport,
+}: ResultsToolbarProps): ReactElement {
   const { t } = useTranslation();
-  const { isDesk } = useLayout();
-  const [open, setOpen] = useState<'filter' | 'add' | 'import' | null>(null);
-  const close = (): void => setOpen(null);
+
+  const [filtering, setFiltering] = useState(false);
   const { list, status, rating, search, change } = view;
   const filters =
     list === 'invites'
@@ -71,7 +74,7 @@ export function ResultsToolbar({ view, totals }: ResultsToolbarProps): ReactElem
           variant="bare"
           icon="tune-variant"
           label={t('reviews.filter')}
-          onPress={() => setOpen('filter')}
+          onPress={() => setFiltering(true)}
         />
         <IconButton
           variant="bare"
@@ -91,23 +94,18 @@ export function ResultsToolbar({ view, totals }: ResultsToolbarProps): ReactElem
         </View>
       )}
       {list === 'reviews' && (
-        <View className={`flex-row flex-wrap gap-x-2 ${isDesk ? '' : '-mt-1'}`}>
-          <Button
-            variant="tint"
-            icon="plus"
-            label={t('reviews.add.title')}
-            onPress={() => setOpen('add')}
-          />
+        <View className="-mt-1 flex-row flex-wrap gap-x-2">
+          <Button variant="tint" icon="plus" label={t('reviews.add.title')} onPress={onAdd} />
           <Button
             variant="tint"
             icon="file-upload-outline"
             label={t('reviews.import.title')}
-            onPress={() => setOpen('import')}
+            onPress={onImport}
           />
         </View>
       )}
       <SelectSheet
-        visible={open === 'filter'}
+        visible={filtering}
         title={t('reviews.filter')}
         choices={[
           { value: -1, label: t('reviews.all'), icon: 'format-list-bulleted' },
@@ -115,10 +113,8 @@ export function ResultsToolbar({ view, totals }: ResultsToolbarProps): ReactElem
         ]}
         value={filters.findIndex(({ isOn }) => isOn)}
         onChange={place => change(filters[place]?.choice ?? unfiltered)}
-        onClose={close}
+        onClose={() => setFiltering(false)}
       />
-      {open === 'add' && <AddReviewSheet onClose={close} />}
-      {open === 'import' && <ImportReviewsSheet onClose={close} />}
     </View>
   );
 }

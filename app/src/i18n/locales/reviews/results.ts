@@ -87,7 +87,7 @@ export const reviewResults = bilingual({
       invited: '{{name}}, invited {{date}}',
       or: ' or ',
       yes: 'Yes, it is {{name}}',
-      no: 'No',
+      no: 'Someone else',
       joined: 'The review is now in the thread of {{name}}.',
     },
     add: {
@@ -211,7 +211,7 @@ export const reviewResults = bilingual({
       invited: '{{name}}, con invitación del {{date}}',
       or: ' o ',
       yes: 'Sí, es {{name}}',
-      no: 'No',
+      no: 'Otra persona',
       joined: 'La reseña ya está en la conversación de {{name}}.',
     },
     add: {
