@@ -19,6 +19,8 @@ import { optOutsAmong, strongestAuthor } from './optOutRecords';
 
 export interface ContactDraft extends Omit<ContactInput, 'smsOptOut' | 'otherPhones'> {
   id?: string;
+  /** For someone with no number to carry it. */
+  optedOut?: boolean;
   practice?: boolean;
   /** All of them, the main number included. They must be free. */
   identities: IdentityDraft[];
@@ -58,7 +60,8 @@ export async function createContacts(tx: Tx, drafts: ContactDraft[]): Promise<Co
   const identities: IdentityRow[] = [];
   const contacts = drafts.map(draft => {
     const contact = contactRow(tx, draft);
-    contact.optOutBy = strongestAuthor(optOuts, numbersIn(draft));
+    contact.optOutBy =
+      strongestAuthor(optOuts, numbersIn(draft)) ?? (draft.optedOut ? 'staff' : null);
     identities.push(...draft.identities.map(identity => identityRow(contact, identity)));
     return contact;
   });

@@ -16,6 +16,9 @@ export interface HeaderPlace {
   filled: number;
 }
 
+/** A row with an e-mail address or a phone number is no header, whatever words it has. */
+export const isPersonalData = (cell: string): boolean => /\w@\w|(\d[\s().-]{0,2}){10}/.test(cell);
+
 export const csvOptions = (separator: string): Options => ({
   delimiter: separator,
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -28,7 +31,7 @@ function placesWith(opening: string, separator: string, knows: KnowsColumn): Hea
   const options = { ...csvOptions(separator), to: OPENING_ROWS, skip_records_with_error: true };
   return parse(opening, options).map((cells, index) => {
     const keys = cells.map(columnKey).filter(Boolean);
-    const known = new Set(keys.filter(knows)).size;
+    const known = cells.some(isPersonalData) ? 0 : new Set(keys.filter(knows)).size;
     return { separator, row: index + 1, known, filled: keys.length };
   });
 }

@@ -11,6 +11,7 @@ import {
   emptyFile,
   notCsv,
   openQuote,
+  RUNS_INTO_NEXT_ROWS,
   SHIFTED_CELLS,
   tooManyColumns,
   tooManyRows,
@@ -21,6 +22,8 @@ const BYTES_PER_TURN = 16 * 1024;
 const MOST_COLUMNS = 500;
 /** Excel can leave bare separators down to its last row. */
 const MOST_ROWS_WITH_BLANKS = 2 ** 20;
+/** What the parser makes of an opening quotation mark that its own row never closes. */
+const RUNS_ON = /^"[^"\n]*\n/;
 const TOTALS = /^(grand |sub)?total(s|es)?:?$/i;
 
 export interface TableRow {
@@ -92,6 +95,7 @@ export async function readTable(bytes: Buffer, options: TableOptions): Promise<T
   const rows = below.filter(({ cells }) => header.cells.some((name, at) => cells[at] !== name));
   for (const row of rows) {
     if (row.cells.length > header.cells.length) row.problem = SHIFTED_CELLS;
+    if (row.cells.some(cell => RUNS_ON.test(cell))) row.problem = RUNS_INTO_NEXT_ROWS;
   }
   return { header, keys: header.cells.map(columnKey), rows };
 }

@@ -45,3 +45,8 @@ export const SHIFTED_CELLS: Phrase = {
   en: 'It has more cells than there are columns. Put quotation marks around text that has a comma.',
   es: 'Tiene más celdas que columnas. Pon entre comillas el texto que lleve coma.',
 };
+
+export const RUNS_INTO_NEXT_ROWS: Phrase = {
+  en: 'It has a quotation mark that is not closed, so it and the next rows run together.',
+  es: 'Tiene unas comillas sin cerrar, así que se mezcla con las filas siguientes.',
+};

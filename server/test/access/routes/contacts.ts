@@ -1,4 +1,4 @@
-import { STAFF, type Attempt, type RouteCase, type RouteCases } from '../routeCase';
+import { ADMIN, STAFF, type Attempt, type RouteCase, type RouteCases } from '../routeCase';
 
 const onTheirContact = (tail = '', body?: object): RouteCase => ({
   ...STAFF,
@@ -18,6 +18,8 @@ export const cases: RouteCases = {
   'GET /contacts': STAFF,
   'POST /contacts': STAFF,
   'POST /contacts/by-phone': STAFF,
+  'POST /contacts/import': STAFF,
+  'GET /contacts/export': ADMIN,
   'GET /contacts/tags': STAFF,
   'GET /contacts/:id': onTheirContact(),
   'PATCH /contacts/:id': onTheirContact('', { name: 'Taken' }),

@@ -1,0 +1,35 @@
+import { Readable } from 'node:stream';
+import { LIMITS } from '@home-care-crm/core/common/limits';
+import { importQuerySchema } from '@home-care-crm/core/contacts/importing';
+import { route, type Route } from '../../platform/http/route';
+import { exportContacts } from './exportContacts';
+import { importContacts } from './importContacts';
+
+export const fileRoutes: Route[] = [
+  route({
+    method: 'POST',
+    url: '/contacts/import',
+    access: 'staff',
+    summary: 'Import contacts from a CSV file, or preview that with dryRun',
+    status: 200,
+    query: importQuerySchema,
+    rawBodyBytes: LIMITS.importBytes,
+    handle: call =>
+      importContacts(
+        { ...call, isAbandoned: () => call.reply.raw.destroyed },
+        call.request.body as Buffer,
+      ),
+  }),
+  route({
+    method: 'GET',
+    url: '/contacts/export',
+    access: 'admin',
+    summary: 'All contacts as a CSV file',
+    handle(call) {
+      void call.reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="contacts.csv"');
+      return Readable.from(exportContacts(call), { objectMode: false });
+    },
+  }),
+];
