@@ -7,6 +7,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useStaff } from '../../hooks/useStaff';
 import { AssignSheet } from '../inbox/AssignSheet';
 import { ContactOpportunities } from '../pipelines/ContactOpportunities';
+import { ReviewStandingRow } from '../reviews/ReviewStandingRow';
 import { FactRow } from './FactRow';
 
 function AssigneeRow({ threadId }: { threadId: string }): ReactElement | null {
@@ -44,6 +45,7 @@ export function WorkFacts({ contact }: { contact: Contact }): ReactElement {
   return (
     <>
       <AssigneeRow threadId={contact.threadId} />
+      <ReviewStandingRow contactId={contact.id} />
       <ContactOpportunities contactId={contact.id} />
     </>
   );

@@ -5,6 +5,7 @@ import type {
 } from '@home-care-crm/core/contacts/importing';
 import type { ContactType } from '@home-care-crm/core/contacts/types';
 import type { FileEncoding } from '@home-care-crm/core/imports/files';
+import { nanoid } from '@reduxjs/toolkit';
 import {
   keepPreviousData,
   useMutation,
@@ -12,7 +13,6 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { postCsv } from '../../services/files/pickCsv';
 import type { CsvFile } from '../../types/csvFile';
@@ -41,7 +41,7 @@ export interface ContactImport {
 
 /** Previews a file again after each choice, and imports it with the same choices. */
 export function useContactImport(file: CsvFile): ContactImport {
-  const [importId] = useState(randomUUID);
+  const [importId] = useState(() => nanoid());
   const [choices, setChoices] = useState<ImportChoices>({});
   const [progress, setProgress] = useState<ImportProgress>();
   useServerEvent('import:progress', heard => {

@@ -9,12 +9,14 @@ const KINDS = [/mobile|cell|movil|celular|iphone/, null, /home/, /other|second|a
 const NOT_FOR_TALKING = /fax|pager/;
 const BETWEEN_NUMBERS = /:::|[;\n|]|\s(?:or|o|and|y)\s/;
 const AS_DECIMAL = /^(\d+)[.,]0+$/;
+const IN_THOUSANDS = /^\d{1,3}(,\d{3})+$/;
 const AS_EXPONENT = /^(\d)[.,]?(\d*)e\+?(\d\d?)$/i;
 const EXTENSION = /\d\s*,?\s*(x|ext\.?|extension|#)\s*\d+$/i;
 const LOCAL_ONLY = /^\D*(\d\D*){7}$/;
 
 /** Undoes a spreadsheet's treating it as a quantity. Null if that cost it digits. */
 function asTyped(text: string): string | null {
+  if (IN_THOUSANDS.test(text)) return text.replaceAll(',', '');
   const [, first, rest = '', power] = AS_EXPONENT.exec(text) ?? [];
   if (!first) return text.replace(AS_DECIMAL, '$1');
   return rest.length >= Number(power) ? first + rest.slice(0, Number(power)) : null;
