@@ -48,7 +48,7 @@ async function moveRecords(tx: Tx, kept: ContactRow, folded: ContactRow): Promis
     .set({ contactId: kept.id })
     .where('contactId', '=', folded.id)
     .execute();
-  for (const table of ['messages', 'reviews', 'calls'] as const) {
+  for (const table of ['messages', 'reviews'] as const) {
     await tx.db
       .updateTable(table)
       .set({ threadId: kept.threadId })
