@@ -4,7 +4,6 @@ import { getOwned } from '../../platform/database/owned';
 import { wholeList } from '../../platform/database/paging';
 import { route } from '../../platform/http/route';
 import type { Subject } from '../../platform/subject';
-import { practiceConversationRoute } from '../practice/conversationRoute';
 import { chatSettingsRoutes } from './chatSettings';
 import { serveChatPages } from './pages';
 import { serveVisitorSockets, tellVisitor, visitorsOf } from './presence';
@@ -30,7 +29,7 @@ const presenceRoute = route({
 });
 
 export const chatSubject: Subject = {
-  routes: [...chatSettingsRoutes, ...visitorRoutes, presenceRoute, practiceConversationRoute],
+  routes: [...chatSettingsRoutes, ...visitorRoutes, presenceRoute],
   transports: [chatTransport],
   reactions: [
     statusChanged.reaction((tx, { after }) => {

@@ -6,25 +6,18 @@ import {
 import { isoTime } from '../../platform/clock';
 import { getBusiness } from '../../platform/database/owned';
 import { mapPage, newestFirst, readPage } from '../../platform/database/paging';
-import type { BusinessRow } from '../../platform/database/tables/accounts';
-import { Refusal } from '../../platform/errors';
 import { route } from '../../platform/http/route';
 import type { Subject } from '../../platform/subject';
+import { practiceConversationRoute } from './conversationRoute';
 import { playContact } from './play';
+import { requirePracticeLine } from './requirePracticeLine';
 import { practiceReceipt, practiceTransport } from './transport';
-
-export function requirePracticeLine({ line }: BusinessRow): void {
-  if (line === 'practice') return;
-  throw new Refusal(403, 'not_on_practice', {
-    en: 'The Practice phone works only while the business is on a practice number.',
-    es: 'El teléfono de práctica solo funciona con un número de práctica.',
-  });
-}
 
 export const practiceSubject: Subject = {
   transports: [practiceTransport],
   jobs: [practiceReceipt],
   routes: [
+    practiceConversationRoute,
     route({
       method: 'POST',
       url: '/practice/inbound',
