@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Person } from '../../scripts/support/agency';
 
 export const composerOf = (page: Page): Locator =>
@@ -16,6 +16,7 @@ export async function write(page: Page, words: string): Promise<void> {
 export async function replyBy(page: Page, channel: RegExp): Promise<void> {
   await page.getByRole('button', { name: /^Reply by/ }).click();
   await page.getByRole('radio', { name: channel }).click();
+  await expect(composerOf(page)).toBeFocused();
 }
 
 export function textAs({ api }: Person, threadId: string, body: string): Promise<unknown> {

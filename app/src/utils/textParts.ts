@@ -13,19 +13,22 @@ export interface TextPart {
 type Span = Omit<TextPart, 'text'> & { start: number; end: number };
 
 const SAFE_LINK = /^(https?|mailto):/i;
+/** Searching for numbers is slow, and most messages hold only a time or a date. */
+const SEVEN_DIGITS = /(\d\D{0,3}){7}/;
 
 function spansIn(text: string, country: string, staff: User[]): Span[] {
   const links = findLinks(text, { defaultProtocol: 'https' })
     .filter(({ href }) => SAFE_LINK.test(href))
     .map(({ start, end, href }): Span => ({ kind: 'link', start, end, target: href }));
-  const phones = findPhoneNumbersInText(text, country as CountryCode).map(
-    ({ startsAt, endsAt, number }): Span => ({
-      kind: 'phone',
-      start: startsAt,
-      end: endsAt,
-      target: number.number,
-    }),
-  );
+  const numbers = SEVEN_DIGITS.test(text)
+    ? findPhoneNumbersInText(text, country as CountryCode)
+    : [];
+  const phones = numbers.map(({ startsAt, endsAt, number }): Span => ({
+    kind: 'phone',
+    start: startsAt,
+    end: endsAt,
+    target: number.number,
+  }));
   const mentions = mentionsIn(text, staff).map(({ start, end }): Span => ({
     kind: 'mention',
     start,

@@ -1,5 +1,5 @@
 import { contactChanged } from '../../contacts/hooks';
-import { identitiesOf } from '../../contacts/identities';
+import { numbersOf } from '../../contacts/identities';
 import type { Reaction, Tx } from '../../platform/context';
 import { getOwned } from '../../platform/database/owned';
 import type { MessageRow } from '../../platform/database/tables/conversations';
@@ -61,10 +61,9 @@ export const holdingReactions: Reaction[] = [
     const texts = (await waitingReplies(tx, contact.threadId)).filter(
       ({ phone, holdReason }) => phone && holdReason !== 'number_changed',
     );
-    const identities = texts.length > 0 ? await identitiesOf(tx.db, contact.id) : [];
+    const numbers = texts.length > 0 ? await numbersOf(tx.db, contact.id) : [];
     for (const text of texts) {
-      if (!identities.some(({ address }) => address === text.phone))
-        await holdReply(tx, text, 'number_changed');
+      if (!numbers.includes(text.phone ?? '')) await holdReply(tx, text, 'number_changed');
     }
   }),
 ];

@@ -2,6 +2,7 @@ import { REPLY_BLOCKS } from '@home-care-crm/core/conversations/replyTargets';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { focusComposer } from '../../../hooks/thread/composerFocus';
 import type { ComposerState } from '../../../hooks/thread/useComposer';
 import { useAccount } from '../../../hooks/useAccount';
 import { say } from '../../../i18n/language';
@@ -16,7 +17,7 @@ import { addressOf, channelNameOf } from './targetWords';
 const NOTE = -1;
 
 export function DestinationPicker({ composer }: { composer: ComposerState }): ReactElement {
-  const { targets, target, isNote, choose } = composer;
+  const { targets, target, isNote } = composer;
   const { t } = useTranslation();
   const { country } = useAccount().business;
   const [open, setOpen] = useState(false);
@@ -68,7 +69,7 @@ export function DestinationPicker({ composer }: { composer: ComposerState }): Re
           title={t('thread.sendAs')}
           choices={choices()}
           value={isNote ? NOTE : target && targets.indexOf(target)}
-          onChange={index => choose(targets[index] ?? 'note')}
+          onChange={index => focusComposer(targets[index] ?? 'note')}
           onClose={() => setOpen(false)}
         />
       )}

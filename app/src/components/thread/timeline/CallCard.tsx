@@ -41,8 +41,8 @@ export function CallCard({ call, message }: ItemProps & { call: Call }): ReactEl
   ];
   return (
     <ItemCard {...LOOKS[kind]}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <View className="shrink">
+      <View className="gap-x-3 gap-y-1 desk:flex-row desk:flex-wrap desk:items-center desk:justify-between">
+        <View className="shrink flex-row flex-wrap items-center justify-between gap-x-3 desk:flex-col desk:items-start">
           <AppText variant="label" color={wasMissed ? 'danger' : 'ink'}>
             {t(`thread.call.${kind}`)}
           </AppText>
