@@ -11,10 +11,12 @@ test('a link survives signing in, tabs share one outbox, and a sign-out reaches 
   await page.getByLabel('E-mail').fill(agency.admin.email);
   await page.getByLabel('Password', { exact: true }).fill(agency.admin.password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(page).toHaveURL(`/app/inbox/${id}`);
   await expect(rowWith(page, 'Is Rosa coming?')).toBeVisible();
 
   const other = await context.newPage();
-  await other.goto(`/app/inbox/${id}`);
+  await other.goto(`/app/threads/${id}`);
+  await expect(other).toHaveURL(`/app/inbox/${id}`);
   await expect(other.getByText('To (202) 555-0102')).toBeVisible();
   await context.setOffline(true);
   await write(page, 'Yes.');

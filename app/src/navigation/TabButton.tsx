@@ -38,8 +38,14 @@ export function TabButton({
       <View>
         <Icon name={TAB_ICONS[tab][selected ? 'selected' : 'idle']} size={22} color={color} />
         {count > 0 && (
-          <View className="absolute -top-2 left-[18px] h-5 min-w-5 items-center justify-center rounded-full border-2 border-white bg-danger px-1">
-            <AppText variant="caption" weight="bold" color="white" allowFontScaling={false}>
+          <View className="absolute -top-[8px] left-[18px] h-[20px] min-w-[20px] items-center justify-center rounded-full border-2 border-white bg-danger px-[4px]">
+            <AppText
+              variant="caption"
+              weight="bold"
+              color="white"
+              allowFontScaling={false}
+              style={{ fontSize: 11, lineHeight: 16 }}
+            >
               {count > 99 ? '99+' : count}
             </AppText>
           </View>

@@ -1,4 +1,4 @@
-export interface Listeners<Args extends unknown[], Result> {
+interface Listeners<Args extends unknown[], Result> {
   add: (listener: (...args: Args) => Result) => () => void;
   notify: (...args: Args) => Result[];
 }

@@ -3,11 +3,13 @@ import { positionOf } from '@home-care-crm/core/conversations/timeline';
 
 // Only a range of a long thread is drawn. It slides as the reader nears either end of it.
 
+/** Drawn before the first paint; the rest follows without blocking it. */
+const SCREENFUL = 8;
 const STEP = 15;
 const MOST_DRAWN = 120;
 
 /** Positions, both included. A null end reaches as far as what is loaded. */
-export interface DrawnRange {
+interface DrawnRange {
   oldest: string | null;
   newest: string | null;
 }
@@ -31,7 +33,7 @@ function between(items: Message[], newestIndex: number, oldestIndex: number): Dr
 }
 
 export function rangeAround(items: Message[], index: number): DrawnRange {
-  return between(items, Math.max(0, index - STEP), index + STEP);
+  return between(items, Math.max(0, index - SCREENFUL), index + SCREENFUL);
 }
 
 /** One step further, or null if nothing more is loaded that way. */

@@ -15,6 +15,8 @@ export interface ThreadPresence {
   userId: string;
   /** One person may have the thread open on two devices. */
   connectionId: string;
+  /** Grows with each of a connection's reports, which can overtake each other between servers. */
+  order: number;
   /** `arrived` asks those who were there first to report again. */
   activity: 'arrived' | 'viewing' | 'typing' | 'left';
 }

@@ -8,6 +8,7 @@ import { socketEvent, type StaffConnection } from '../platform/realtime/socketEv
 // Nothing is stored: the devices that show a thread share a room, and report to each other.
 
 const shownThreads = new WeakMap<Socket, string | null>();
+let reports = 0;
 
 /** The business is part of the name, so another business's id leads to an empty room. */
 const roomOf = ({ actor }: StaffConnection, threadId: string): string =>
@@ -15,7 +16,13 @@ const roomOf = ({ actor }: StaffConnection, threadId: string): string =>
 
 function tell(from: StaffConnection, threadId: string, activity: ThreadPresence['activity']): void {
   const { actor, socket } = from;
-  const presence = { threadId, userId: actor.userId, connectionId: socket.id, activity };
+  const presence = {
+    threadId,
+    userId: actor.userId,
+    connectionId: socket.id,
+    order: ++reports,
+    activity,
+  };
   socket.to(roomOf(from, threadId)).emit('thread:presence', presence satisfies ThreadPresence);
 }
 

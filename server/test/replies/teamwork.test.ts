@@ -76,6 +76,7 @@ test('presence reaches only colleagues on that thread, and ends with the connect
   const heardBy = ({ events }: Listener): string[] =>
     events
       .map(({ payload }) => payload as unknown as ThreadPresence)
+      .sort((first, second) => first.order - second.order)
       .map(({ userId, activity }) => `${userId} ${activity}`);
   const maya = await show(agency.admin, 'dana');
   const others = [

@@ -15,6 +15,12 @@ const FORGET_AFTER_MS = PRESENCE_REPEAT_MS * 2.5;
 
 type Heard = ThreadPresence & { at: number };
 
+function withReport(all: Heard[], report: ThreadPresence): Heard[] {
+  const known = all.find(({ connectionId }) => connectionId === report.connectionId);
+  if (known && known.order > report.order) return all;
+  return [...all.filter(other => other !== known), { ...report, at: Date.now() }];
+}
+
 /** Tells colleagues that this thread is open here, and names those who have it open too. */
 export function usePresence(
   threadId: string,
@@ -48,11 +54,7 @@ export function usePresence(
   useServerEvent('thread:presence', presence => {
     if (presence.threadId !== threadId) return;
     if (presence.activity === 'arrived') report();
-    const latest = presence.activity === 'left' ? [] : [{ ...presence, at: Date.now() }];
-    setHeard(all => [
-      ...all.filter(other => other.connectionId !== presence.connectionId),
-      ...latest,
-    ]);
+    setHeard(all => withReport(all, presence));
   });
 
   const namesOf = (present: Heard[]): string[] =>
@@ -60,7 +62,7 @@ export function usePresence(
       .filter(({ id }) => id !== user.id && present.some(({ userId }) => userId === id))
       .map(({ displayName }) => displayName);
   return {
-    viewing: namesOf(heard),
+    viewing: namesOf(heard.filter(({ activity }) => activity !== 'left')),
     typing: namesOf(heard.filter(({ activity }) => activity === 'typing')),
   };
 }

@@ -3,22 +3,12 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
-import { ContactPanel } from '../../components/contacts/ContactPanel';
 import { InboxPane } from '../../components/inbox/InboxPane';
+import { ContactColumn } from '../../components/thread/ContactColumn';
 import { ThreadPane } from '../../components/thread/ThreadPane';
-import { useThread } from '../../hooks/thread/useThread';
 import { useLayout } from '../../hooks/useLayout';
 import { openThread } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/routes';
-
-function ContactColumn({ threadId }: { threadId: string }): ReactElement {
-  const contactId = useThread(threadId).data?.contactId;
-  return (
-    <View className="w-[296px] border-l border-line bg-white">
-      {contactId && <ContactPanel key={contactId} contactId={contactId} />}
-    </View>
-  );
-}
 
 export function InboxScreen({ route, navigation }: ScreenProps<'Inbox'>): ReactElement {
   const { t } = useTranslation();

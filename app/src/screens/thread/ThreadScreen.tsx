@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ContactPanel } from '../../components/contacts/ContactPanel';
+import { ContactColumn } from '../../components/thread/ContactColumn';
 import { ThreadPane } from '../../components/thread/ThreadPane';
-import { useThread } from '../../hooks/thread/useThread';
 import { useLayout } from '../../hooks/useLayout';
 import { goBack, openTab } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/routes';
@@ -15,13 +14,14 @@ export function ThreadScreen({
 }: ScreenProps<'Thread'>): ReactElement {
   const { isDesk, isWide } = useLayout();
   const isFocused = useIsFocused();
-  const contactId = useThread(params.threadId).data?.contactId;
 
   // At a desk, a thread that lies straight over the inbox belongs beside its list.
   useEffect(() => {
     const stack = navigation.getState();
-    if (isDesk && isFocused && stack.index === 1 && tabBeneath(stack) === 'Inbox')
-      openTab('Inbox', params);
+    if (!isDesk || !isFocused || stack.index !== 1 || tabBeneath(stack) !== 'Inbox') return;
+    // On a cold start the navigator is still mounting, and would drop a move made now.
+    const timer = setTimeout(() => openTab('Inbox', params));
+    return () => clearTimeout(timer);
   }, [isDesk, isFocused, navigation, params]);
 
   return (
@@ -29,11 +29,7 @@ export function ThreadScreen({
       <View className="flex-1">
         <ThreadPane key={params.threadId} {...params} onBack={goBack} />
       </View>
-      {isWide && contactId && (
-        <View className="w-[296px] border-l border-line">
-          <ContactPanel key={contactId} contactId={contactId} />
-        </View>
-      )}
+      {isWide && <ContactColumn threadId={params.threadId} />}
     </View>
   );
 }
