@@ -1,8 +1,4 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
-import { startOfDay } from 'date-fns/startOfDay';
-import { startOfMonth } from 'date-fns/startOfMonth';
 import type { IsoTime } from '../common/types';
 
 export const PERIODS = ['7d', '4w', '6m', '12m'] as const;
@@ -48,15 +44,17 @@ export interface PeriodSpans {
 export function spansOf(period: Period, now: number, timeZone: string): PeriodSpans {
   const { count, days } = PERIOD_BARS[period];
   const local = new TZDate(now, timeZone);
+  const [year, month, day] = [local.getFullYear(), local.getMonth(), local.getDate()];
   const edge = (barsBack: number): number =>
     (days
-      ? startOfDay(addDays(local, 1 - barsBack * days))
-      : addMonths(startOfMonth(local), 1 - barsBack)
+      ? new TZDate(year, month, day + 1 - barsBack * days, timeZone)
+      : new TZDate(year, month + 1 - barsBack, 1, timeZone)
     ).getTime();
-  const span = (from: number, until: number): Span => ({ from: edge(from), until: edge(until) });
+  const [from, until] = [edge(count), edge(0)];
+  const starts = Array.from({ length: count }, (_, index) => edge(count - index));
   return {
-    bars: Array.from({ length: count }, (_, index) => span(count - index, count - index - 1)),
-    whole: span(count, 0),
-    previous: span(2 * count, count),
+    bars: starts.map((start, index) => ({ from: start, until: starts[index + 1] ?? until })),
+    whole: { from, until },
+    previous: { from: edge(2 * count), until: from },
   };
 }

@@ -123,6 +123,14 @@ describe('choosing whom to ask', () => {
     expect(paused.contactIds.sort()).toEqual([edna.id, dana.id, paul.id].sort());
   });
 
+  it('finds each match once, beginning with the names that begin so', async () => {
+    const agency = await reviewingAgency(server);
+    const names = ['Lee Park', 'Leeann Fox', 'Zoe Lee', 'Ann Lee', 'Bea Leeds'];
+    for (const name of [...names, 'Max Hill']) await addContact(agency, name);
+    expect(await listed(agency, 'q=lee')).toEqual(names);
+    expect(await listed(agency, 'q=zoe')).toEqual(['Zoe Lee']);
+  });
+
   it('keeps a pause through a merge', async () => {
     const agency = await reviewingAgency(server);
     const [kept, folded] = [await addContact(agency, 'Sam'), await addContact(agency, 'Samuel')];

@@ -9,11 +9,11 @@ import type {
 } from '@home-care-crm/core/reviews/invites';
 import type { CandidateFilter, CandidateQuery } from '@home-care-crm/core/reviews/schemas';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { BY_NAME } from '../../contacts/routes';
 import { tagMatcher } from '../../contacts/tags';
 import { DAY } from '../../platform/clock';
 import { newestFirst, readPage } from '../../platform/database/paging';
 import { contactMatcher } from '../../search/findContacts';
+import { pageByName } from '../../search/pageByName';
 import type { Reading } from '../scope';
 import { isClientOrFamily } from './families';
 import { lastReviewedAt, seemsAskable } from './history';
@@ -56,11 +56,11 @@ function pageOfIds(
   scope: Reading,
   list: CandidateFilter['list'],
   condition: Condition,
-  page: PageQuery,
+  page: PageQuery & { q?: string },
 ): Promise<Page<{ id: string }>> {
   if (list === 'ready') return readyPage(scope, condition, page);
   const contacts = scope.db.selectFrom('contacts').select(['id', 'sortName']).where(condition);
-  return readPage(list === 'all' ? contacts : contacts.where('type', '=', list), BY_NAME, page);
+  return pageByName(list === 'all' ? contacts : contacts.where('type', '=', list), page);
 }
 
 export async function listCandidates(
