@@ -3,6 +3,13 @@ import { bilingual } from '../bilingual';
 export const settings = bilingual({
   en: {
     title: 'Settings',
+    plan: {
+      title: 'Plan',
+      name: 'Self-hosted',
+      includes: 'Every feature, for any number of staff and contacts.',
+      active: 'Active',
+      ended: 'Ended',
+    },
     profile: {
       title: 'Business profile',
       country: 'Country code',
@@ -44,6 +51,13 @@ export const settings = bilingual({
   },
   es: {
     title: 'Ajustes',
+    plan: {
+      title: 'Plan',
+      name: 'Servidor propio',
+      includes: 'Todas las funciones, sin límite de personal ni de contactos.',
+      active: 'Activo',
+      ended: 'Finalizado',
+    },
     profile: {
       title: 'Perfil del negocio',
       country: 'Código de país',

@@ -6,6 +6,7 @@ declare module '../routes' {
     BusinessProfile: undefined;
     ReviewLink: undefined;
     Staff: undefined;
+    Plan: undefined;
   }
 }
 
@@ -40,6 +41,11 @@ export const settingsArea: Area = {
       path: 'settings/staff',
       access: 'admin',
     },
+    Plan: {
+      component: lazyScreen(() => import('../../screens/settings/PlanScreen'), 'PlanScreen'),
+      path: 'settings/plan',
+      access: 'admin',
+    },
   },
   menuRows: [{ route: 'Settings', label: 'settings.title', icon: 'cog-outline', order: 220 }],
   settingsRows: [
@@ -57,5 +63,6 @@ export const settingsArea: Area = {
       value: ({ business }) => business.reviewLink && new URL(business.reviewLink).hostname,
     },
     { route: 'Staff', label: 'settings.staff.title', icon: 'account-multiple-outline', order: 140 },
+    { route: 'Plan', label: 'settings.plan.title', icon: 'shield-check-outline', order: 410 },
   ],
 };
