@@ -2,6 +2,7 @@
 import { program } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
 import { backupCommand } from './commands/backup';
+import { demoCommand } from './commands/demo';
 import { numberCommand } from './commands/number';
 import { resetPasswordCommand } from './commands/passwordLink';
 import { restoreCommand } from './commands/restore';
@@ -14,6 +15,7 @@ program
   .version(manifest.version)
   .addCommand(serveCommand, { isDefault: true })
   .addCommand(numberCommand)
+  .addCommand(demoCommand)
   .addCommand(resetPasswordCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand);

@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { authenticate } from './accounts/sessions';
+import { sendingWorker } from './conversations/outgoing/dispatcher';
 import type { Context } from './platform/context';
 import { createContext, localOrigin, type ContextOptions } from './platform/createContext';
 import { SetupError } from './platform/errors';
@@ -25,6 +26,15 @@ export interface RunningServer {
 /** The database and rules with nothing running, for commands. End it with `ctx.db.destroy()`. */
 export const openContext = (options: ContextOptions): Promise<Context> =>
   createContext(options, SUBJECTS);
+
+/** Resolves when every message and job that is due by the context's clock has been dealt with. */
+export async function finishDueWork(ctx: Context): Promise<void> {
+  const workers = [sendingWorker(ctx), jobRunner(ctx).worker];
+  for (const worker of workers) worker.wake();
+  while (workers.some(worker => worker.isBusy)) {
+    await Promise.all(workers.map(worker => worker.idle()));
+  }
+}
 
 async function listen(http: FastifyInstance, { settings }: Context): Promise<string> {
   const { host, port } = settings;

@@ -1,11 +1,9 @@
 import { afterAll, beforeAll } from 'vitest';
 import { signUpAgency, type Agency, type Person } from '../../../scripts/support/agency';
-import { sendingWorker } from '../../src/conversations/outgoing/dispatcher';
 import type { Context, Transport } from '../../src/platform/context';
-import { jobRunner } from '../../src/platform/jobs/runner';
 import { createLog } from '../../src/platform/log';
 import { readSettings, type Environment } from '../../src/platform/settings';
-import { startServer, type RunningServer } from '../../src/server';
+import { finishDueWork, startServer, type RunningServer } from '../../src/server';
 import { newStorage } from './storage';
 
 /** A Wednesday, 10:00 in New York, where test agencies are. */
@@ -76,11 +74,7 @@ export class TestServer {
   /** Moves the clock on, then waits until every due message and job has been dealt with. */
   async settle(advanceMs = 0): Promise<void> {
     this.now += advanceMs;
-    const workers = [sendingWorker(this.ctx), jobRunner(this.ctx).worker];
-    for (const worker of workers) worker.wake();
-    while (workers.some(worker => worker.isBusy)) {
-      await Promise.all(workers.map(worker => worker.idle()));
-    }
+    await finishDueWork(this.ctx);
   }
 
   /** For when the status matters; `agency.api` throws on any refusal. */
