@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { copyText } from '../common/Copy';
-import { IconButton } from '../common/IconButton';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
 import { FactRow } from './FactRow';
 
 /** A contact's numbers and e-mail address, and whether they may be texted. */
@@ -15,14 +16,13 @@ export function ReachFacts({ contact }: { contact: ContactDetail }): ReactElemen
   const copyable = (text: string): { value: string; trailing: ReactElement } => ({
     value: text,
     trailing: (
-      <IconButton
-        variant="glyph"
-        icon="content-copy"
-        color="quiet"
-        label={t('contacts.copy', { text })}
-        className="-mx-3"
+      <Touchable
+        aria-label={t('contacts.copy', { text })}
+        className="-mx-3 h-11 w-11 items-center justify-center rounded-full hover:bg-fill"
         onPress={() => void copyText(text)}
-      />
+      >
+        <Icon name="content-copy" size={16} color="quiet" />
+      </Touchable>
     ),
   });
   return (

@@ -1,9 +1,11 @@
 import type { Page } from '@home-care-crm/core/common/types';
 import type { ContactInput } from '@home-care-crm/core/contacts/schemas';
 import type { Contact, ContactDetail, ContactType } from '@home-care-crm/core/contacts/types';
+import type { Thread } from '@home-care-crm/core/conversations/thread';
 import {
   useMutation,
   useQuery,
+  type InfiniteData,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -14,6 +16,7 @@ import { queryClient, refreshQueries } from '../../services/query/queryClient';
 import { usePagedQuery, type PagedQuery } from '../usePagedQuery';
 
 const TYPING_PAUSE_MS = 150;
+const LISTS = ['contacts', 'list'];
 
 export interface ContactFilter {
   typed: string;
@@ -31,7 +34,7 @@ export function keepContact(contact: ContactDetail): void {
 export function useContactSearch({ typed, type, tag }: ContactFilter): PagedQuery<Contact> {
   const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
   return usePagedQuery({
-    key: ['contacts', 'list'],
+    key: LISTS,
     path: '/contacts',
     params: { q: q || undefined, type, tag },
     keepPrevious: true,
@@ -39,10 +42,22 @@ export function useContactSearch({ typed, type, tag }: ContactFilter): PagedQuer
   });
 }
 
+function seenElsewhere(contactId: string): ContactDetail | undefined {
+  const lists = queryClient.getQueriesData<InfiniteData<Page<Contact>>>({ queryKey: LISTS });
+  const threads = queryClient.getQueriesData<Thread>({ queryKey: ['thread'] });
+  const seen = [
+    ...lists.flatMap(([, list]) => list?.pages.flatMap(page => page.items) ?? []),
+    ...threads.flatMap(([, thread]) => thread?.contact ?? []),
+  ].find(({ id }) => id === contactId);
+  return seen && { ...seen, otherPhones: [], accounts: [] };
+}
+
+/** Until the server answers, and offline, what a list or a thread knew of them stands in. */
 export function useContact(contactId: string): UseQueryResult<ContactDetail> {
   return useQuery({
     queryKey: ['contacts', contactId],
     queryFn: () => api.get<ContactDetail>(`/contacts/${contactId}`),
+    placeholderData: () => seenElsewhere(contactId),
     ...KEEP_OFFLINE,
   });
 }

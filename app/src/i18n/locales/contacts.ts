@@ -73,9 +73,9 @@ export const contacts = bilingual({
       done: '{{name}} was deleted',
     },
     match: {
-      phone: 'This may be {{name}}. Their number was typed in a chat, which proves nothing.',
+      phone: 'This may be {{name}}. Their number was typed in a chat, so check before you merge.',
       email:
-        'This may be {{name}}. Their e-mail address was typed in a chat, which proves nothing.',
+        'This may be {{name}}. Their e-mail address was typed in a chat, so check before you merge.',
       name: 'This may be {{name}}. The names are alike.',
       review: 'Preview merge',
       dismiss: 'Not the same person',
@@ -207,8 +207,8 @@ export const contacts = bilingual({
       done: 'Se eliminó a {{name}}',
     },
     match: {
-      phone: 'Puede ser {{name}}. Su número se escribió en un chat, lo que no prueba nada.',
-      email: 'Puede ser {{name}}. Su correo se escribió en un chat, lo que no prueba nada.',
+      phone: 'Puede ser {{name}}. Su número se escribió en un chat; compruébalo antes de fusionar.',
+      email: 'Puede ser {{name}}. Su correo se escribió en un chat; compruébalo antes de fusionar.',
       name: 'Puede ser {{name}}. Los nombres se parecen.',
       review: 'Ver la fusión',
       dismiss: 'No es la misma persona',

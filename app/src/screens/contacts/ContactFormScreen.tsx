@@ -89,7 +89,7 @@ function Form({ contact, phone }: { contact?: ContactDetail; phone?: string }): 
 function EditForm({ contactId }: { contactId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useContact(contactId);
-  if (query.data) return <Form contact={query.data} />;
+  if (query.data && !query.isPlaceholderData) return <Form contact={query.data} />;
   return (
     <DetailScreen title={t('contacts.edit')}>
       <Awaiting query={query} />
