@@ -125,7 +125,7 @@ test('staff stop a batch at night, pause someone, bring reviews in and print the
   openApp,
 }) => {
   await setLocalHour(agency, 2);
-  await addClient(agency, 'Irene Kowalski', '+12025550121');
+  await addClient(agency, 'Irene Kowalski', '+12025550121', { type: 'caregiver' });
   await addClient(agency, 'Samuel Okafor', '+12025550122');
   const page = await openApp(await agency.addColleague(), 'reviews/ask');
   await expect(page.getByText('Ask an admin to add it.').last()).toBeVisible();
@@ -139,6 +139,7 @@ test('staff stop a batch at night, pause someone, bring reviews in and print the
   await expect(person(page, 'Samuel')).toContainText('Paused for a hospital stay');
   await page.getByRole('button', { name: 'Select all' }).click();
   await expect(page.getByText('2 selected · 1 will be skipped')).toBeVisible();
+  await expect(page.getByText('1 of them has a warning.')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: /Send at 8:00/ }).click();
   await expect(page.getByRole('button', { name: /Irene.*8:00.*Queued/ })).toBeVisible();

@@ -63,7 +63,10 @@ describe('one invitation in 30 days', () => {
     expect(await invitesOf(agency)).toMatchObject([{ contactId: twin.id }]);
 
     await agency.api.delete(`/contacts/${twin.id}`);
-    await addContact(agency, 'Dana Again', { phone: dana.phone });
+    const file = `Name,Phone\nDana Again,${dana.phone}\n`;
+    await server.ask(agency.admin, 'POST', '/contacts/import', file, {
+      'content-type': 'text/csv',
+    });
     const { items: again } = await agency.api.get<Page<Contact>>('/contacts');
     expect((await tryInviting(server, agency, again)).status).toBe(409);
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/common/Button';
+import { Notice } from '../../components/common/Notice';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { CandidateList } from '../../components/reviews/ask/CandidateList';
 import { ChosenSummary } from '../../components/reviews/ask/ChosenSummary';
@@ -23,6 +24,7 @@ export function AskForReviewsScreen({ route }: ScreenProps<'AskForReviews'>): Re
   const draft = useInviteDraft(picker.chosen, () => openTab('Reviews'));
   const previewed = draft.preview?.recipients ?? [];
   const skipped = previewed.length - draft.recipients.length;
+  const cautioned = draft.recipients.filter(({ cautions }) => cautions.length > 0).length;
   const tally = [
     t('reviews.ask.selected', { count: picker.chosen.length }),
     ...(skipped > 0 ? [t('reviews.ask.willBeSkipped', { count: skipped })] : []),
@@ -62,7 +64,17 @@ export function AskForReviewsScreen({ route }: ScreenProps<'AskForReviews'>): Re
             />
             {isDesk && <ChosenSummary chosen={previewed} onRemove={picker.toggle} />}
           </ScrollView>
-          <View className="px-4 pb-3 pt-1 desk:p-5">
+          <View className="gap-2 px-4 pb-3 pt-1 desk:p-5">
+            {cautioned > 0 && previewed.length > 1 && picker.list !== 'selected' && (
+              <Notice
+                tone="warning"
+                text={t('reviews.ask.cautioned', { count: cautioned })}
+                action={{
+                  label: t('reviews.ask.show'),
+                  onPress: () => picker.showList('selected'),
+                }}
+              />
+            )}
             <SendControls draft={draft} />
           </View>
         </View>

@@ -30,6 +30,9 @@ function NobodyListed({ picker }: { picker: Picker }): ReactElement {
   );
 }
 
+const isCautioned = ({ obstacle, cautions }: Candidate): boolean =>
+  !obstacle && cautions.length > 0;
+
 interface CandidateListProps {
   picker: Picker;
   /** The chosen people, who may have cautions that come of being chosen together. */
@@ -40,6 +43,10 @@ export function CandidateList({ picker, previewed }: CandidateListProps): ReactE
   const [pausing, setPausing] = useState<Candidate | null>(null);
   const chosen = new Set(picker.chosen);
   const previewedById = new Map(previewed.map(candidate => [candidate.id, candidate]));
+  // Of a thousand people, the few who need a second look must not be at the bottom.
+  const cautionedFirst = [...previewed].sort(
+    (a, b) => Number(isCautioned(b)) - Number(isCautioned(a)),
+  );
   const listed = picker.candidates.items.map(item => previewedById.get(item.id) ?? item);
   return (
     <>
@@ -47,7 +54,7 @@ export function CandidateList({ picker, previewed }: CandidateListProps): ReactE
         joined
         query={picker.candidates.query}
         {...(picker.list === 'selected'
-          ? { items: previewed, onEndReached: null }
+          ? { items: cautionedFirst, onEndReached: null }
           : { items: listed })}
         empty={<NobodyListed picker={picker} />}
         renderRow={candidate => (

@@ -21,25 +21,34 @@ export function BatchCard({ batch }: { batch: InviteBatch }): ReactElement {
   const now = useNow();
   const { total, queued, nextAt } = batch;
   const done = total - queued;
-  const title =
-    Date.parse(nextAt) - now > SOON_MS
-      ? t('reviews.batch.waiting', { count: queued, when: formatDateTime(nextAt, timeZone) })
-      : t('reviews.batch.sending', { done, total });
+  const waits = Date.parse(nextAt) - now > SOON_MS;
+  const title = waits
+    ? t('reviews.batch.waiting', { count: queued })
+    : t('reviews.batch.sending', { done, total });
 
   return (
     <Card className="flex-row items-center gap-3 py-2 pl-4 pr-3">
-      <View className="flex-1 gap-2 py-1">
+      <View className="flex-1 py-1">
         <AppText variant="label">{title}</AppText>
-        <View
-          role="progressbar"
-          aria-label={title}
-          aria-valuemin={0}
-          aria-valuemax={total}
-          aria-valuenow={done}
-          className="h-1.5 overflow-hidden rounded-full bg-fill"
-        >
-          <Gradient className="h-full rounded-full" style={{ width: `${(100 * done) / total}%` }} />
-        </View>
+        {waits ? (
+          <AppText variant="caption" color="secondary">
+            {formatDateTime(nextAt, timeZone)}
+          </AppText>
+        ) : (
+          <View
+            role="progressbar"
+            aria-label={title}
+            aria-valuemin={0}
+            aria-valuemax={total}
+            aria-valuenow={done}
+            className="mt-2 h-1.5 overflow-hidden rounded-full bg-fill"
+          >
+            <Gradient
+              className="h-full rounded-full"
+              style={{ width: `${(100 * done) / total}%` }}
+            />
+          </View>
+        )}
       </View>
       <Button
         variant="tint"

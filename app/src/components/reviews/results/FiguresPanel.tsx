@@ -53,9 +53,12 @@ function RatingCard({ figures }: { figures: ReviewFigures }): ReactElement {
     <Card className="gap-1 px-4 py-3 desk:gap-3 desk:py-4">
       <View className="flex-row items-center justify-between gap-3">
         <View className="shrink">
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <AppText variant="title">{average === null ? '–' : inTenths(average)}</AppText>
-            {average !== null && <Stars rating={average} size={16} />}
+          <View
+            aria-hidden={average === null}
+            className="min-h-8 flex-row flex-wrap items-center gap-x-2"
+          >
+            {average !== null && <AppText variant="title">{inTenths(average)}</AppText>}
+            <Stars rating={average ?? 0} size={16} />
             <Trend {...figures.rating} />
           </View>
           <AppText variant="caption" color="secondary">

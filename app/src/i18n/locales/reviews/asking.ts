@@ -34,6 +34,8 @@ export const reviewAsking = bilingual({
       scheduled_other: '{{count}} invitations will leave in the morning.',
       wereSkipped_one: 'Skipped: {{reason}}',
       wereSkipped_other: '{{count}} people were skipped.',
+      cautioned_one: '{{count}} of them has a warning.',
+      cautioned_other: '{{count}} of them have a warning.',
       notAsked: 'Not asked in the last 30 days',
     },
     lists: {
@@ -158,6 +160,8 @@ export const reviewAsking = bilingual({
       scheduled_other: '{{count}} invitaciones saldrán por la mañana.',
       wereSkipped_one: 'Se omitió: {{reason}}',
       wereSkipped_other: 'Se omitió a {{count}} personas.',
+      cautioned_one: 'Hay un aviso sobre {{count}} persona.',
+      cautioned_other: 'Hay avisos sobre {{count}} personas.',
       notAsked: 'Sin invitación en los últimos 30 días',
     },
     lists: {

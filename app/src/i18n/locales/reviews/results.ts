@@ -56,8 +56,8 @@ export const reviewResults = bilingual({
     },
     batch: {
       sending: 'Sending: {{done}} of {{total}}',
-      waiting_one: '{{count}} invitation waits · {{when}}',
-      waiting_other: '{{count}} invitations wait · {{when}}',
+      waiting_one: '{{count}} invitation is waiting',
+      waiting_other: '{{count}} invitations are waiting',
       stop: 'Stop',
     },
     status: {
@@ -180,8 +180,8 @@ export const reviewResults = bilingual({
     },
     batch: {
       sending: 'Enviando: {{done}} de {{total}}',
-      waiting_one: '{{count}} invitación en espera · {{when}}',
-      waiting_other: '{{count}} invitaciones en espera · {{when}}',
+      waiting_one: '{{count}} invitación en espera',
+      waiting_other: '{{count}} invitaciones en espera',
       stop: 'Detener',
     },
     status: {
