@@ -1,3 +1,4 @@
+import { t as translate } from 'i18next';
 import { useEffect, useId, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -46,6 +47,14 @@ export function askToConfirm(question: Question): Promise<boolean> {
     announce();
   });
 }
+
+export const askToDiscard = (): Promise<boolean> =>
+  askToConfirm({
+    title: translate('common.discardTitle'),
+    confirmLabel: translate('common.discard'),
+    cancelLabel: translate('common.keepEditing'),
+    danger: true,
+  });
 
 /** An iPhone shows a modal only from the topmost one, so each sheet has a host and the last asks. */
 export function ConfirmHost(): ReactElement | null {

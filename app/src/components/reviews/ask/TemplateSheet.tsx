@@ -18,7 +18,6 @@ import { FormField } from '../../common/FormField';
 import { FormSheet } from '../../common/FormSheet';
 import { Notice } from '../../common/Notice';
 import { SwitchRow } from '../../common/Toggles';
-import { closeUnlessEdited } from '../closeUnlessEdited';
 
 interface TemplateFieldProps {
   form: CheckedForm<InviteTemplates>;
@@ -87,14 +86,14 @@ export function TemplateSheet({ templates, onChange, onClose }: TemplateSheetPro
       onClose();
     },
   });
-  const { isDirty } = form.formState;
 
   return (
     <FormSheet
       title={t('reviews.template.edit')}
       submitLabel={t(keep ? 'reviews.template.save' : 'reviews.template.use')}
       form={form}
-      onClose={() => void closeUnlessEdited(isDirty, onClose)}
+      unsaved={form.formState.isDirty}
+      onClose={onClose}
     >
       {LANGUAGES.map(language => (
         <TemplateField key={language} form={form} language={language} />

@@ -12,7 +12,6 @@ import { FormField } from '../../common/FormField';
 import { FormSheet } from '../../common/FormSheet';
 import { IconButton } from '../../common/IconButton';
 import { toast } from '../../common/Toasts';
-import { closeUnlessEdited } from '../closeUnlessEdited';
 
 export function AddReviewSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -29,14 +28,14 @@ export function AddReviewSheet({ onClose }: { onClose: () => void }): ReactEleme
   });
   const rating = useController({ control: form.control, name: 'rating' });
   const postedAt = useController({ control: form.control, name: 'postedAt' });
-  const { isDirty } = form.formState;
 
   return (
     <FormSheet
       title={t('reviews.add.title')}
       submitLabel={t('common.save')}
       form={form}
-      onClose={() => void closeUnlessEdited(isDirty, onClose)}
+      unsaved={form.formState.isDirty}
+      onClose={onClose}
     >
       <FormField form={form} name="author" kind="name" label={t('reviews.add.author')} />
       <FieldFrame label={t('reviews.add.rating')} error={rating.fieldState.error?.message}>
