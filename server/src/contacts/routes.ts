@@ -2,20 +2,14 @@ import { textField } from '@home-care-crm/core/common/fields';
 import { contactQuerySchema, contactSchema } from '@home-care-crm/core/contacts/schemas';
 import { object } from 'yup';
 import { getOwned } from '../platform/database/owned';
-import { mapPage, readPage, wholeList, type PageOrder } from '../platform/database/paging';
+import { mapPage, wholeList } from '../platform/database/paging';
 import { route, type Route } from '../platform/http/route';
 import { contactMatcher } from '../search/findContacts';
+import { pageByName } from '../search/pageByName';
 import { addContact, editContact, requirePhone } from './edit';
 import { presentContact, presentDetail } from './present';
 import { contactForNumber, deleteContact } from './store';
 import { tagMatcher, tagsInUse } from './tags';
-
-export const BY_NAME: PageOrder<{ sortName: string; id: string }, 'sortName' | 'contacts.id'> = {
-  columns: ['sortName', 'contacts.id'],
-  kinds: ['string', 'string'],
-  direction: 'asc',
-  keyOf: row => [row.sortName, row.id],
-};
 
 export const contactRoutes: Route[] = [
   route({
@@ -33,7 +27,7 @@ export const contactRoutes: Route[] = [
         .selectAll()
         .where(eb => eb.and(matchers.map(meets => meets('contacts.id', 'contacts.businessId'))))
         .where(eb => eb.and({ type }));
-      return mapPage(await readPage(contacts, BY_NAME, call.query), presentContact);
+      return mapPage(await pageByName(contacts, call.query), presentContact);
     },
   }),
   route({

@@ -14,7 +14,14 @@ async function exported(agency: Agency): Promise<string> {
 async function factsOf(agency: Agency): Promise<unknown[]> {
   const real = (await everyone(agency)).filter(({ practice }) => !practice);
   return real.map(({ name, phone, otherPhones, email, type, tags, optOutBy, language }) => ({
-    ...{ name, phone, otherPhones, email, type, tags, optOutBy, language },
+    name,
+    phone,
+    otherPhones,
+    email,
+    type,
+    tags,
+    optOutBy,
+    language,
   }));
 }
 

@@ -65,9 +65,8 @@ export class Directory {
 
   /** By its own id, or by a number that it holds under the very same name. */
   findSurely(person: FilePerson): Entry | undefined {
-    const holders = this.holdersOf(person);
-    const key = nameKey(person);
-    return this.get(person.id) ?? holders.find(holder => !person.name || nameKey(holder) === key);
+    const isThem = (holder: Entry): boolean => !person.name || nameKey(holder) === nameKey(person);
+    return this.get(person.id) ?? this.holdersOf(person).find(isThem);
   }
 
   /** A name alone matches only a contact of whom nothing else is known. */

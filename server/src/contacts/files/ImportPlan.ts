@@ -77,8 +77,17 @@ export class ImportPlan {
   }
 
   private blankEntry({ type = this.options.type }: FilePerson): Entry {
-    const nothingKnown = { name: '', numbers: [], email: null, tags: [], optOutBy: null };
-    return { ...nothingKnown, id: newId(), type, language: 'en', practice: false };
+    return {
+      id: newId(),
+      type,
+      name: '',
+      numbers: [],
+      email: null,
+      tags: [],
+      language: 'en',
+      optOutBy: null,
+      practice: false,
+    };
   }
 
   /** One number, one contact: whoever else has it in the file is linked to its holder. */

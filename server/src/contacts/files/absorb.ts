@@ -4,7 +4,10 @@ import type { Entry } from './Directory';
 import { NOTES } from './notes';
 import type { FilePerson } from './readPerson';
 
-const factsOf = (entry: Entry): string => JSON.stringify({ ...entry, stored: null });
+function factsOf(entry: Entry): string {
+  const { name, numbers, email, type, tags, language, optOutBy, practice } = entry;
+  return [name, numbers.length, email, type, tags.length, language, optOutBy, practice].join('\n');
+}
 
 /** A row that carries the contact's own id is an edited export, so its values win. */
 function overwrite(entry: Entry, { name, email, type, language }: FilePerson): void {

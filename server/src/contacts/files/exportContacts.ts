@@ -3,10 +3,9 @@ import type { ContactDetail } from '@home-care-crm/core/contacts/types';
 import { stringify } from 'csv-stringify/sync';
 import { guardCell } from '../../imports/cells';
 import type { BusinessScope } from '../../platform/database/owned';
-import { readPage } from '../../platform/database/paging';
+import { pageByName } from '../../search/pageByName';
 import { identitiesByContact } from '../identities';
 import { withIdentities } from '../present';
-import { BY_NAME } from '../routes';
 import { BETWEEN_VALUES, TEXTED_STOP } from './readPerson';
 
 const CONTACTS_PER_TURN = 250;
@@ -41,7 +40,7 @@ export async function* exportContacts({ db, businessId }: BusinessScope): AsyncG
   let cursor: string | undefined;
   do {
     await nextTurn();
-    const page = await readPage(contacts, BY_NAME, { limit: CONTACTS_PER_TURN, cursor });
+    const page = await pageByName(contacts, { limit: CONTACTS_PER_TURN, cursor });
     const ids = page.items.map(({ id }) => id);
     const identities = await identitiesByContact(db, ids);
     const rows = page.items

@@ -20,11 +20,16 @@ async function create(tx: Tx, entries: Entry[]): Promise<void> {
   await recordOptOuts(tx, stopped, 'contact');
   await createContacts(
     tx,
-    entries.map(entry => ({
-      ...entry,
-      phone: entry.numbers[0],
-      identities: entry.numbers.map(phoneKey),
-      optedOut: entry.optOutBy !== null,
+    entries.map(({ id, name, numbers, email, type, tags, language, optOutBy }) => ({
+      id,
+      name,
+      email,
+      type,
+      tags,
+      language,
+      phone: numbers[0],
+      identities: numbers.map(phoneKey),
+      optedOut: optOutBy !== null,
     })),
   );
 }
@@ -45,7 +50,11 @@ async function update(tx: Tx, entry: Entry, stored: ContactRow): Promise<void> {
   const [phone = null] = numbers;
   const saved = await saveContact(tx, stored, {
     ...nameColumns(name, phone ?? email ?? '?'),
-    ...{ phone, email, type, language, practice },
+    phone,
+    email,
+    type,
+    language,
+    practice,
     tags: toJson(entry.tags),
   });
   if (added.length === 0 && entry.optOutBy === stored.optOutBy) return;

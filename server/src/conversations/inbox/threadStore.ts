@@ -10,7 +10,6 @@ export const ALL_READ = { unreadCount: 0, unreadSince: null } as const;
 
 export function emptyThread(contact: ContactRow): ThreadRow {
   return {
-    ...ALL_READ,
     id: contact.threadId,
     businessId: contact.businessId,
     contactId: contact.id,
@@ -21,6 +20,8 @@ export function emptyThread(contact: ContactRow): ThreadRow {
     lastMessageAt: contact.createdAt,
     lastMessage: null,
     channelBits: 0,
+    unreadCount: 0,
+    unreadSince: null,
     waitingSince: null,
     lastSettledBy: null,
     snoozedUntil: null,

@@ -56,6 +56,8 @@ export function sqliteDialect(dataDir: string): Dialect {
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  // Each write's savepoint would otherwise copy the pages that it changes to a temporary file.
+  file.pragma('temp_store = MEMORY');
   file.pragma('cache_size = -40000');
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,

@@ -6,7 +6,7 @@ const contactPair = ({ text }: Engine['columnTypes']): string =>
   "contactId" ${text} not null references "contacts" on delete cascade,
   "otherId" ${text} not null references "contacts" on delete cascade`;
 
-export const createContactTables: SchemaStep = t => [
+export const createContactTables: SchemaStep = (t, engine) => [
   `create table "contacts" (
     ${businessRecord(t)},
     "threadId" ${t.text} not null,
@@ -52,7 +52,7 @@ export const createContactTables: SchemaStep = t => [
     "contactId" ${t.text} not null references "contacts" on delete cascade,
     "tag" text not null,
     primary key ("contactId", "tagKey")
-  )`,
+  ) ${engine.name === 'sqlite' ? 'without rowid' : ''}`,
   `create index "contactTagsByTag" on "contactTags" ("businessId", "tagKey", "contactId")`,
   `create table "contactLinks" (
     ${contactPair(t)},
