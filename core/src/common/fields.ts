@@ -29,10 +29,14 @@ export function emailField(): StringSchema {
   return tidied(textField(254), text => text.toLowerCase()).email(BAD_EMAIL);
 }
 
+/** `Date` would read 30 February as 2 March. */
+const isRealTime = (time: string): boolean =>
+  Date.parse(time) >= 0 && new Date(time.slice(0, 10)).getUTCDate() === Number(time.slice(8, 10));
+
 export function timeField(): StringSchema {
   return string()
     .datetime({ allowOffset: true, message: BAD_TIME })
-    .test('real-time', BAD_TIME, value => value == null || Date.parse(value) >= 0);
+    .test('real-time', BAD_TIME, value => value == null || isRealTime(value));
 }
 
 export const pageQuerySchema = object({

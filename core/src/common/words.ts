@@ -1,6 +1,21 @@
+/** Letters that Unicode does not split into a plain one and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+};
+
 /** Lower case with no accents, so that "José" and "jose" compare equal. */
 export function fold(text: string): string {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+  return text
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .toLowerCase()
+    .replace(/[^ -~]/g, letter => PLAIN_LETTERS[letter] ?? letter);
 }
 
 /** The folded words of a text. Apostrophes and hyphens end a word. */
