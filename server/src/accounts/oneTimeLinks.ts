@@ -7,7 +7,7 @@ import { digestOf, newId, newToken } from '../platform/ids';
 
 const LINK_KINDS = { join: { lifeMs: 7 * DAY }, reset: { lifeMs: DAY } };
 type LinkKind = keyof typeof LINK_KINDS;
-type LinkSubject = Pick<OneTimeLinkRow, 'email' | 'role' | 'userId'>;
+type LinkSubject = Pick<OneTimeLinkRow, 'email' | 'role' | 'userId' | 'issuedBy'>;
 
 const kindOf = (link: LinkSubject): LinkKind => (link.userId ? 'reset' : 'join');
 
@@ -33,8 +33,20 @@ export async function issueLink(tx: Tx, subject: LinkSubject): Promise<OneTimeLi
   return { token, url, expiresAt: isoTime(expiresAt) };
 }
 
-export function issueResetLink(tx: Tx, { id, email, role }: UserRow): Promise<OneTimeLink> {
-  return issueLink(tx, { email, role, userId: id });
+export function issueResetLink(
+  tx: Tx,
+  { id, email, role }: UserRow,
+  issuedBy: string | null = null,
+): Promise<OneTimeLink> {
+  return issueLink(tx, { email, role, userId: id, issuedBy });
+}
+
+/** Someone who is no longer an admin could otherwise come back in by a link that they kept. */
+export async function voidLinksIssuedBy({ db, businessId }: Tx, issuedBy: string): Promise<void> {
+  await db
+    .deleteFrom('oneTimeLinks')
+    .where(eb => eb.and({ businessId, issuedBy }))
+    .execute();
 }
 
 export async function findLink(

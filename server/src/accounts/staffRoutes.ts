@@ -4,7 +4,7 @@ import { isoTime } from '../platform/clock';
 import { getOwned } from '../platform/database/owned';
 import { wholeList } from '../platform/database/paging';
 import { route, type Route } from '../platform/http/route';
-import { issueLink, issueResetLink, spendLink } from './oneTimeLinks';
+import { issueLink, issueResetLink, spendLink, voidLinksIssuedBy } from './oneTimeLinks';
 import { editUser, presentUser } from './records';
 import { emailTaken, findUserByEmail, guardLastAdmin, removeUser } from './users';
 
@@ -34,6 +34,7 @@ export const staffRoutes: Route[] = [
     handle: ({ write, params, body }) =>
       write(async tx => {
         await guardLastAdmin(tx, params.userId, body.role);
+        if (body.role !== 'admin') await voidLinksIssuedBy(tx, params.userId);
         return { ...(await editUser(tx, params.userId, body)), pushToken: null };
       }),
   }),
@@ -49,8 +50,10 @@ export const staffRoutes: Route[] = [
     url: '/staff/:userId/reset-link',
     access: 'admin',
     summary: 'Make a one-time link with which someone sets a new password',
-    handle: ({ write, params }) =>
-      write(async tx => issueResetLink(tx, await getOwned(tx, 'users', params.userId))),
+    handle: ({ write, params, actor }) =>
+      write(async tx =>
+        issueResetLink(tx, await getOwned(tx, 'users', params.userId), actor.userId),
+      ),
   }),
   route({
     method: 'POST',
@@ -58,10 +61,10 @@ export const staffRoutes: Route[] = [
     access: 'admin',
     summary: 'Make a one-time link with which someone joins',
     body: staffInviteSchema,
-    handle: ({ write, body }) =>
+    handle: ({ write, body, actor }) =>
       write(async tx => {
         if (await findUserByEmail(tx.db, body.email)) throw emailTaken();
-        return issueLink(tx, { ...body, userId: null });
+        return issueLink(tx, { ...body, userId: null, issuedBy: actor.userId });
       }),
   }),
   route({

@@ -6,6 +6,7 @@ import type { UserRow } from '../platform/database/tables/accounts';
 import { Refusal } from '../platform/errors';
 import { defineHook } from '../platform/hooks';
 import { newId } from '../platform/ids';
+import { voidLinksIssuedBy } from './oneTimeLinks';
 import { endSessions } from './sessions';
 
 export const staffRemoved = defineHook<{ userId: string }>();
@@ -58,6 +59,7 @@ export async function guardLastAdmin(tx: Tx, userId: string, role: Role | null):
 export async function removeUser(tx: Tx, userId: string): Promise<void> {
   await guardLastAdmin(tx, userId, null);
   await endSessions(tx, { userId });
+  await voidLinksIssuedBy(tx, userId);
   await staffRemoved.announce(tx, { userId });
   await tx.db.deleteFrom('users').where('id', '=', userId).execute();
   tx.emit('records:changed', { key: ['staff'] });

@@ -84,3 +84,19 @@ test('a reset link sets a password once, and lasts a day', async () => {
   server.now += DAY;
   expect(await use(stale)).toBe(422);
 });
+
+test.each([
+  ['removed', 'DELETE', undefined],
+  ['demoted', 'PATCH', { role: 'staff' }],
+])('an admin who is %s cannot come back by a link that they made', async (name, method, body) => {
+  const agency = await server.agency();
+  const ada = await agency.addColleague('Ada', 'admin');
+  const links = await Promise.all([
+    ada.api.post<OneTimeLink>('/staff/invites', { email: `${name}@example.com`, role: 'admin' }),
+    ada.api.post<OneTimeLink>(`/staff/${agency.admin.user.id}/reset-link`),
+    agency.api.post<OneTimeLink>('/staff/invites', { email: `not-${name}@example.com` }),
+  ]);
+  await server.ask(agency.admin, method, `/staff/${ada.user.id}`, body);
+  const previews = links.map(({ token }) => statusOf(null, 'POST', '/links/preview', { token }));
+  expect(await Promise.all(previews)).toEqual([422, 422, 200]);
+});

@@ -43,6 +43,8 @@ export interface OneTimeLinkRow extends BusinessRecord {
   role: Role;
   /** Set on a password reset, null on an invitation. */
   userId: string | null;
+  /** The admin who made it; null for the operator's command. */
+  issuedBy: string | null;
   expiresAt: number;
 }
 

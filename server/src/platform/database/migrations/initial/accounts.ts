@@ -40,6 +40,7 @@ export const createAccountTables: SchemaStep = t => [
     "email" ${t.text} not null,
     "role" text not null,
     "userId" ${t.text} references "users" on delete cascade,
+    "issuedBy" ${t.text},
     "expiresAt" ${t.bigint} not null,
     unique ("businessId", "email")
   )`,
