@@ -1,8 +1,13 @@
 import { expect, test } from 'vitest';
 import { signInToAgency, type Agency } from '../../../scripts/support/agency';
 import { contactForNumber } from '../../src/contacts/store';
-import { queueTexts, type AutomaticText } from '../../src/conversations/outgoing/queue';
+import {
+  queueTexts,
+  retryMessage,
+  type AutomaticText,
+} from '../../src/conversations/outgoing/queue';
 import { HOUR } from '../../src/platform/clock';
+import { getOwned } from '../../src/platform/database/owned';
 import { inbox, reply, threadNow, timeline } from '../support/conversation';
 import { serverForFile } from '../support/testServer';
 
@@ -88,4 +93,19 @@ test('at 21:00 paced texts wait for 08:00, while a reply still leaves', async ()
   expect(await sentBodies(agency)).toEqual(['Before nine', 'On my way']);
   await server.settle(500);
   expect((await sentBodies(agency)).at(-1)).toBe('After nine');
+});
+
+test('retrying an old reply does not answer what the contact wrote since', async () => {
+  const agency = await server.agency();
+  const { id } = await agency.text('+12025550199', 'Who is coming?');
+  const failed = await reply(agency, id, 'Rosa');
+  await server.settle();
+  await server.settle(1000);
+  const { lastMessageAt } = await agency.text('+12025550199', 'Mom fell');
+  expect(
+    await server.ctx.write(agency.business.id, async tx => {
+      await retryMessage(tx, await getOwned(tx, 'messages', failed.id));
+      return getOwned(tx, 'threads', id);
+    }),
+  ).toMatchObject({ waitingSince: Date.parse(lastMessageAt), unreadCount: 1 });
 });

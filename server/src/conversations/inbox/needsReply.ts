@@ -3,11 +3,18 @@ import type { Tx } from '../../platform/context';
 /** The `answeredBy` of a message that still needs a reply. */
 export const NOBODY = 'nobody';
 
-async function reassign(tx: Tx, threadId: string, from: string, to: string): Promise<void> {
+async function reassign(
+  tx: Tx,
+  threadId: string,
+  from: string,
+  to: string,
+  until = Number.MAX_SAFE_INTEGER,
+): Promise<void> {
   await tx.db
     .updateTable('messages')
     .set({ answeredBy: to })
     .where(eb => eb.and({ threadId, answeredBy: from }))
+    .where('createdAt', '<=', until)
     .execute();
 }
 
@@ -22,8 +29,13 @@ export async function oldestUnanswered(tx: Tx, threadId: string): Promise<number
   return oldest?.createdAt ?? null;
 }
 
-export async function markAnswered(tx: Tx, threadId: string, answerId: string): Promise<void> {
-  await reassign(tx, threadId, NOBODY, answerId);
+export async function markAnswered(
+  tx: Tx,
+  threadId: string,
+  answerId: string,
+  until?: number,
+): Promise<void> {
+  await reassign(tx, threadId, NOBODY, answerId, until);
 }
 
 /** What that answer had cleared needs a reply again. Returns the thread's new `waitingSince`. */

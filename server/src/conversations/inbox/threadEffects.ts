@@ -28,6 +28,19 @@ async function asLastMessage(tx: Tx, message: MessageRow): Promise<Partial<Threa
   return { lastMessage, lastMessageAt: message.createdAt };
 }
 
+/** A reply that is retried, or a call that began earlier, does not answer what came after it. */
+async function asAnswered(
+  tx: Tx,
+  thread: ThreadRow,
+  answer: MessageRow,
+): Promise<Partial<ThreadRow>> {
+  const answered = { ...ALL_READ, waitingSince: null, hasFailure: 0 } as const;
+  if (thread.waitingSince === null) return answered;
+  await markAnswered(tx, thread.id, answer.id, answer.createdAt);
+  const waitingSince = isLatest(thread, answer) ? null : await oldestUnanswered(tx, thread.id);
+  return waitingSince === null ? answered : { waitingSince, hasFailure: 0 };
+}
+
 async function changeFor(
   tx: Tx,
   thread: ThreadRow,
@@ -35,10 +48,7 @@ async function changeFor(
   effect: Effect,
 ): Promise<Partial<ThreadRow>> {
   if (effect === 'none') return {};
-  if (effect === 'answers') {
-    if (thread.waitingSince !== null) await markAnswered(tx, thread.id, message.id);
-    return { ...ALL_READ, waitingSince: null, hasFailure: 0 };
-  }
+  if (effect === 'answers') return asAnswered(tx, thread, message);
   const asks = effect === 'asks';
   if (asks && message.answeredBy !== NOBODY) {
     await tx.db
