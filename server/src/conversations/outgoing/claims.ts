@@ -1,10 +1,13 @@
 import { nextSendTime, PACE_MS } from '@home-care-crm/core/texting/sendWindow';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { isOnRealLine } from '../../numbers/businessOnNumber';
 import type { Context, Tx } from '../../platform/context';
 import type { Tables } from '../../platform/database/db';
+import type { BusinessRow } from '../../platform/database/tables/accounts';
 import type { MessageRow } from '../../platform/database/tables/conversations';
 import { CLAIM_MS } from '../../platform/worker';
 import { changeBusiness } from '../../platform/writes';
+import { reviseMessage } from '../timeline/append';
 import { clearToSend } from './guard';
 import { bringForward } from './holds';
 import { advanceStatus } from './status';
@@ -13,11 +16,9 @@ const MOST_PER_CLAIM = 50;
 
 export const PRIORITY = { reply: 0, invite: 1, campaign: 2 } as const;
 
-/** Lines that this server cannot send on just now. Never empty, so that it suits `not in`. */
-export function linesDown(ctx: Context): string[] {
-  const down = Object.values(ctx.transports).filter(line => line.isReady?.(ctx) === false);
-  return ['', ...down.map(({ name }) => name)];
-}
+/** Texts wait for their business's own line while this server cannot send on it, and for no other. */
+export const isLineDown = (ctx: Context, line: BusinessRow['line']): boolean =>
+  line !== null && ctx.transports[line]?.isReady?.(ctx) === false;
 
 function dueMessages(tx: Tx): SelectQueryBuilder<Tables, 'messages', MessageRow> {
   return tx.db
@@ -25,7 +26,9 @@ function dueMessages(tx: Tx): SelectQueryBuilder<Tables, 'messages', MessageRow>
     .selectAll()
     .where('businessId', '=', tx.businessId)
     .where('dueAt', '<=', tx.now)
-    .where(sql`"transport"`, 'not in', linesDown(tx.ctx))
+    .$if(isLineDown(tx.ctx, tx.business.line), query =>
+      query.where('transport', '!=', tx.business.line),
+    )
     .orderBy('priority')
     .orderBy('id')
     .limit(MOST_PER_CLAIM);
@@ -64,11 +67,22 @@ async function waitForWindow(tx: Tx): Promise<void> {
   if (numUpdatedRows > 0) tx.emit('records:changed', { key: [] });
 }
 
+/** A real text that was retried or held goes by the line that carries the number's texts now. */
+function followsLine({ business }: Tx, message: MessageRow): boolean {
+  const { transport, phone, practice, attempts, attachments } = message;
+  const isPlainRealText = phone !== null && !practice && attachments === null;
+  return isPlainRealText && attempts === 0 && isOnRealLine(business) && transport !== business.line;
+}
+
 async function claim(tx: Tx, message: MessageRow): Promise<MessageRow | null> {
   const isRepeatable = message.transport && tx.ctx.transports[message.transport]?.repeatable;
   if (message.claimedAt !== null && !isRepeatable) {
     // Its server died while a carrier had it. Sending again could send it twice.
     await advanceStatus(tx, message, { status: 'failed', failure: 'maybe_sent' });
+    return null;
+  }
+  if (followsLine(tx, message)) {
+    await reviseMessage(tx, message, { transport: tx.business.line });
     return null;
   }
   if (!(await clearToSend(tx, message))) return null;

@@ -2,10 +2,17 @@ import { sql } from 'kysely';
 import { SECOND } from '../../platform/clock';
 import { perServer, type Context, type Handover, type Tx } from '../../platform/context';
 import { findOwned } from '../../platform/database/owned';
+import type { BusinessRow } from '../../platform/database/tables/accounts';
 import type { MessageRow } from '../../platform/database/tables/conversations';
 import { Worker } from '../../platform/worker';
-import { claimDue, keepPace, linesDown, PRIORITY } from './claims';
+import { claimDue, isLineDown, keepPace, PRIORITY } from './claims';
 import { advanceStatus } from './status';
+
+interface DueLine extends Pick<MessageRow, 'businessId' | 'priority' | 'transport'> {
+  dueAt: number;
+  nextPacedAt: number;
+  ownLine: BusinessRow['line'];
+}
 
 async function handOver(ctx: Context, message: MessageRow): Promise<Handover> {
   const transport = message.transport && ctx.transports[message.transport];
@@ -47,6 +54,7 @@ class Dispatcher {
     const due = new Set(this.inHand.keys());
     let nextAt = Infinity;
     for (const line of await this.linesDueSoon(now)) {
+      if (line.transport === line.ownLine && isLineDown(this.ctx, line.ownLine)) continue;
       const turnAt = Math.max(line.dueAt, line.priority > PRIORITY.reply ? line.nextPacedAt : 0);
       if (turnAt <= now) due.add(line.businessId);
       else nextAt = Math.min(nextAt, turnAt);
@@ -55,19 +63,23 @@ class Dispatcher {
     return nextAt - this.ctx.clock.now();
   }
 
-  private linesDueSoon(
-    now: number,
-  ): Promise<{ businessId: string; priority: number; dueAt: number; nextPacedAt: number }[]> {
+  private linesDueSoon(now: number): Promise<DueLine[]> {
     const lines = this.ctx.db
       .selectFrom('messages')
-      .select(['businessId', 'priority', sql<number>`min("dueAt")`.as('dueAt')])
+      .select(['businessId', 'priority', 'transport', sql<number>`min("dueAt")`.as('dueAt')])
       .where('dueAt', '<=', now + SECOND)
-      .where(sql`"transport"`, 'not in', linesDown(this.ctx))
-      .groupBy(['businessId', 'priority']);
+      .groupBy(['businessId', 'priority', 'transport']);
     return this.ctx.db
       .selectFrom(lines.as('line'))
       .innerJoin('businesses', 'businesses.id', 'line.businessId')
-      .select(['businessId', 'priority', 'dueAt', 'nextPacedAt'])
+      .select([
+        'businessId',
+        'priority',
+        'transport',
+        'dueAt',
+        'nextPacedAt',
+        'businesses.line as ownLine',
+      ])
       .execute();
   }
 
@@ -75,7 +87,7 @@ class Dispatcher {
     const claimed = await this.ctx.write(businessId, async tx => {
       const { eventSeq } = tx.business;
       const messages = await claimDue(tx, this.inHand.get(businessId) ?? new Set());
-      // One that was failed or held has made way for the next.
+      // One that was failed, held or moved has made way for the next.
       if (tx.business.eventSeq !== eventSeq) tx.afterCommit(() => this.worker.wake());
       return messages;
     });
