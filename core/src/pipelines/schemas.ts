@@ -36,20 +36,25 @@ export const pipelineChangeSchema = object({
 });
 
 const statusField = string().oneOf(OPPORTUNITY_STATUSES);
+const notesField = textField(LIMITS.messageCharacters);
 
 export const opportunityChangeSchema = object({
   stageId: idField(),
   ownerId: idField().nullable(),
   value: number()
-    .transform((value: unknown, typed: unknown) => {
-      if (typeof typed !== 'string') return value;
-      return typed.trim() === '' ? null : readMoney(typed);
-    })
     .typeError(BAD_AMOUNT)
     .nullable()
     .test('money', BAD_AMOUNT, value => value == null || isMoney(value)),
   status: statusField,
-  notes: textField(LIMITS.messageCharacters),
+  notes: notesField,
+});
+
+/** As a form holds them: the value is text, and empty for none. */
+export const typedDetailsSchema = object({
+  value: textField(40)
+    .defined()
+    .test('money', BAD_AMOUNT, typed => typed === '' || isMoney(readMoney(typed))),
+  notes: notesField.defined(),
 });
 
 export const opportunitySchema = opportunityChangeSchema.shape({
@@ -71,3 +76,4 @@ export type PipelineChange = InferType<typeof pipelineChangeSchema>;
 export type OpportunityInput = InferType<typeof opportunitySchema>;
 export type OpportunityChange = InferType<typeof opportunityChangeSchema>;
 export type OpportunityQuery = InferType<typeof opportunityQuerySchema>;
+export type TypedDetails = InferType<typeof typedDetailsSchema>;
