@@ -41,6 +41,8 @@ test('a new agency signs up, finds an empty inbox and no pipelines, and sets its
   await expect(page.getByText('No conversations yet')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Connect business number' })).toBeVisible();
   await shoot(page, 'inbox-empty');
+  await page.getByRole('tab', { name: 'Pipelines' }).click();
+  await expect(page.getByText('No pipelines yet')).toBeVisible();
 
   await page.getByRole('tab', { name: 'Menu' }).click();
   await shoot(page, 'menu');

@@ -1,5 +1,5 @@
 import type { IsoTime } from '../common/types';
-import type { Contact } from '../contacts/types';
+import type { Contact, ContactType } from '../contacts/types';
 
 export const PIPELINES_KEY = ['pipelines'];
 /** Under `contacts`, since renaming, merging or deleting a contact changes their cards. */
@@ -7,6 +7,12 @@ export const OPPORTUNITIES_KEY = ['contacts', 'opportunities'];
 
 export const PIPELINE_KINDS = ['sales', 'recruiting', 'other'] as const;
 export type PipelineKind = (typeof PIPELINE_KINDS)[number];
+
+/** The type of contact whose leads land in each kind of pipeline. */
+export const LEAD_TYPES: Partial<Record<PipelineKind, ContactType>> = {
+  sales: 'client',
+  recruiting: 'caregiver',
+};
 
 export const OPPORTUNITY_STATUSES = ['open', 'won', 'lost'] as const;
 export type OpportunityStatus = (typeof OPPORTUNITY_STATUSES)[number];

@@ -1,5 +1,11 @@
 import type { ContactType } from '@home-care-crm/core/contacts/types';
-import type { Pipeline, PipelineKind, WaitingLeads } from '@home-care-crm/core/pipelines/types';
+import {
+  LEAD_TYPES,
+  PIPELINE_KINDS,
+  type Pipeline,
+  type PipelineKind,
+  type WaitingLeads,
+} from '@home-care-crm/core/pipelines/types';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Tx } from '../platform/context';
 import { inBatches } from '../platform/database/batches';
@@ -10,10 +16,8 @@ import type { Flag } from '../platform/database/tables/values';
 import { freshOpportunity, opportunitiesChanged } from './editOpportunities';
 import { listPipelines } from './readPipelines';
 
-const KIND_FOR: Partial<Record<ContactType, PipelineKind>> = {
-  client: 'sales',
-  caregiver: 'recruiting',
-};
+const kindFor = (type: ContactType): PipelineKind | undefined =>
+  PIPELINE_KINDS.find(kind => LEAD_TYPES[kind] === type);
 
 /** Leads that have not landed, and that nobody has put on a board of their kind by hand. */
 function waitingLeads({
@@ -74,7 +78,7 @@ async function recordLead(
 
 /** It lands in the oldest pipeline of its kind, or waits for one. */
 export async function captureLead(tx: Tx, { id, type }: ContactRow): Promise<void> {
-  const kind = KIND_FOR[type];
+  const kind = kindFor(type);
   if (!kind) return;
   await recordLead(tx, id, kind, 0);
   const pipeline = (await listPipelines(tx)).find(candidate => candidate.kind === kind);
@@ -84,7 +88,7 @@ export async function captureLead(tx: Tx, { id, type }: ContactRow): Promise<voi
 /** Takes back a lead that nobody has worked on, and says whether there was one. */
 export async function withdrawLead(tx: Tx, { id: contactId, type }: ContactRow): Promise<boolean> {
   const { db, businessId } = tx;
-  const kind = KIND_FOR[type];
+  const kind = kindFor(type);
   const theirs = db
     .selectFrom('leads')
     .selectAll()
@@ -116,6 +120,6 @@ export async function mergeLeads(tx: Tx, kept: ContactRow, folded: ContactRow): 
     .execute();
   for (const { kind, hasLanded } of leads) await recordLead(tx, kept.id, kind, hasLanded);
   // Taking over the type of a long-standing client does not make anyone a new lead.
-  const inherited = KIND_FOR[folded.type];
+  const inherited = kindFor(folded.type);
   if (inherited && kept.type === 'other') await recordLead(tx, kept.id, inherited, 1);
 }

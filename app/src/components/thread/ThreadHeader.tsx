@@ -121,7 +121,7 @@ export function ThreadHeader({
       <MenuSheet visible={open === 'menu'} title={name} actions={menu} onClose={close} />
       {open === 'review' && <AskForReviewSheet visible contactId={contactId} onClose={close} />}
       <Sheet visible={open === 'pipelines'} padded title={name} onClose={close}>
-        <ContactOpportunities contactId={contactId} />
+        <ContactOpportunities contactId={contactId} onLeave={close} />
       </Sheet>
       {sheet}
     </>

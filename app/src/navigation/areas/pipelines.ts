@@ -1,15 +1,52 @@
-import type { Area } from '../area';
-import { UnbuiltScreen } from '../UnbuiltScreen';
+import { lazyScreen, type Area } from '../area';
 
 declare module '../routes' {
   interface StackRoutes {
     Opportunity: { opportunityId: string };
+    PipelineSettings: undefined;
+    PipelineForm: { pipelineId?: string } | undefined;
   }
 }
 
 export const pipelinesArea: Area = {
   screens: {
-    Pipelines: { component: UnbuiltScreen, path: 'pipelines' },
-    Opportunity: { component: UnbuiltScreen, path: 'opportunities/:opportunityId' },
+    Pipelines: {
+      component: lazyScreen(
+        () => import('../../screens/pipelines/PipelinesScreen'),
+        'PipelinesScreen',
+      ),
+      path: 'pipelines',
+    },
+    Opportunity: {
+      component: lazyScreen(
+        () => import('../../screens/pipelines/OpportunityScreen'),
+        'OpportunityScreen',
+      ),
+      path: 'opportunities/:opportunityId',
+    },
+    PipelineSettings: {
+      component: lazyScreen(
+        () => import('../../screens/pipelines/PipelineSettingsScreen'),
+        'PipelineSettingsScreen',
+      ),
+      path: 'settings/pipelines',
+      access: 'admin',
+    },
+    PipelineForm: {
+      component: lazyScreen(
+        () => import('../../screens/pipelines/PipelineFormScreen'),
+        'PipelineFormScreen',
+      ),
+      path: 'settings/pipelines/edit',
+      access: 'admin',
+    },
   },
+  settingsRows: [
+    {
+      route: 'PipelineSettings',
+      label: 'pipelines.settingsTitle',
+      icon: 'view-column-outline',
+      order: 310,
+    },
+  ],
 };
