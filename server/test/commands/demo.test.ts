@@ -19,5 +19,9 @@ test.skipIf(onPostgres)(
     expect(channels).toEqual(new Set(CHANNELS));
     const { items } = await agency.api.get<Page<{ status: string }>>('/invites');
     expect(new Set(items.map(({ status }) => status))).toEqual(new Set(['sent', 'clicked']));
+    expect(await agency.api.get('/reviews/figures?period=6m')).toMatchObject({
+      sent: 20,
+      reviewed: 7,
+    });
   },
 );
