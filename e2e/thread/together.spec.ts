@@ -97,7 +97,7 @@ test('five channels read as one thread, and two colleagues stay in step on it', 
 
   await theirs.getByRole('button', { name: 'More actions' }).click();
   await theirs.getByRole('button', { name: 'Close conversation' }).click();
-  await expect(rowWith(mine, 'Closed · Joel Carter')).toBeVisible();
+  await expect(rowWith(mine, 'Closed by Joel Carter')).toBeVisible();
   await expect(mine.getByText(/Joel Carter is/)).toBeHidden();
 });
 

@@ -25,19 +25,22 @@ const ELSEWHERE: Command[] = ['select', 'client', 'caregiver'];
 
 function Subtitle({ contact, assigneeId, status }: Thread): ReactElement {
   const { t } = useTranslation();
-  const { country } = useAccount().business;
-  const assignee = useStaff().data?.find(({ id }) => id === assigneeId);
+  const { business, user } = useAccount();
+  // The line is short, and only a colleague's claim changes what the reader should do.
+  const colleague = useStaff().data?.find(({ id }) => id === assigneeId && id !== user.id);
   const states = [
     status === 'closed' && t('thread.closed'),
     contact.smsOptOut && t('thread.optedOut'),
   ];
-  const number = contact.phone ? formatPhone(contact.phone, country) : t('thread.to.noNumber');
+  const number = contact.phone
+    ? formatPhone(contact.phone, business.country)
+    : t('thread.to.noNumber');
   const reach = contact.named ? number : t('thread.noName');
   return (
     <>
       {states.map(state => state && `${state} · `)}
       <CircleLine contactId={contact.id} fallback={reach} />
-      {assignee && ` · ${assignee.displayName}`}
+      {colleague && ` · ${t('inbox.row.assignedTo', { name: colleague.displayName })}`}
     </>
   );
 }

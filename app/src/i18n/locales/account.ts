@@ -21,7 +21,7 @@ export const account = bilingual({
   es: {
     menu: 'Menú',
     title: 'Mi cuenta',
-    role: { admin: 'Administración', staff: 'Personal' },
+    role: { admin: 'Admin.', staff: 'Personal' },
     name: 'Nombre',
     changeName: 'Cambiar tu nombre',
     nameHint: 'Tus colegas lo ven en tus respuestas y notas.',

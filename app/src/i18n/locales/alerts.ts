@@ -98,7 +98,7 @@ export const alerts = bilingual({
     reachHint: 'Cada persona activa las alertas en su teléfono o computadora.',
     devices_one: '1 dispositivo',
     devices_other: '{{count}} dispositivos',
-    noDevice: 'Ninguno',
+    noDevice: 'Sin dispositivo',
     nobodyAlerted: 'Nadie recibiría una alerta si escribe alguien nuevo.',
     setUpMine: 'Activar las mías',
     standing: {

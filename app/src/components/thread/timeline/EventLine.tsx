@@ -20,10 +20,13 @@ const ICONS: Record<ThreadEvent['type'], IconName> = {
   split: 'call-split',
 };
 
-function describe(event: ThreadEvent, t: TFunction): string {
+function describe(event: ThreadEvent, contactName: string, t: TFunction): string {
   if (event.type === 'assigned') {
     const name = event.assigneeName;
     return name ? t('thread.event.assigned', { name }) : t('thread.event.unassigned');
+  }
+  if (event.type === 'merged' && event.otherName === contactName) {
+    return t('thread.event.mergedNamesake');
   }
   if ('otherName' in event) return t(`thread.event.${event.type}`, { name: event.otherName });
   return t(`thread.event.${event.type}`);
@@ -33,10 +36,14 @@ export function EventLine({
   event,
   message,
   contactId,
+  contactName,
 }: ItemProps & { event: ThreadEvent }): ReactElement {
   const { t } = useTranslation();
   const placeCall = usePlaceCall();
-  const facts = [describe(event, t), message.authorName, formatTime(message.createdAt)];
+  const who = message.authorName;
+  const tookIt = event.type === 'assigned' && who !== null && event.assigneeName === who;
+  const what = tookIt ? t('thread.event.taken') : describe(event, contactName, t);
+  const sentence = who ? t('thread.event.by', { what, who }) : what;
   return (
     <View className="gap-2 px-4 py-1.5 desk:px-5">
       <View className="flex-row items-center gap-3">
@@ -44,7 +51,7 @@ export function EventLine({
           <Icon name={ICONS[event.type]} size={16} color="quiet" />
         </View>
         <AppText variant="caption" color="quiet" className="flex-1">
-          {facts.filter(Boolean).join(' · ')}
+          {`${sentence} · ${formatTime(message.createdAt)}`}
         </AppText>
       </View>
       {event.type === 'opted_out' && event.mayMeanShift && (

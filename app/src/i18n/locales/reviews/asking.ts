@@ -103,7 +103,7 @@ export const reviewAsking = bilingual({
     },
     preview: {
       title: 'Preview',
-      empty: 'Choose someone to see the text that they will get.',
+      empty: 'Choose someone to see their text.',
       allSkipped: 'Nobody you chose can be asked now.',
       position: '{{name}}, {{index}} of {{count}}',
       previous: 'Previous person',
@@ -229,7 +229,7 @@ export const reviewAsking = bilingual({
     },
     preview: {
       title: 'Vista previa',
-      empty: 'Elige a alguien para ver el texto que recibirá.',
+      empty: 'Elige a alguien para ver su mensaje.',
       allSkipped: 'Ahora no se puede invitar a nadie de los elegidos.',
       position: '{{name}}, {{index}} de {{count}}',
       previous: 'Persona anterior',
