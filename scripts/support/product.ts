@@ -8,7 +8,7 @@ import { ROOT } from './shell';
 /** Environment variables, as an operator sets them. */
 export type ProductSettings = Record<string, string>;
 
-export const BUILT = [join(ROOT, 'dist/server/cli.js')];
+const BUILT = [join(ROOT, 'dist/server/cli.js')];
 export const FROM_SOURCE = ['--import', 'tsx', join(ROOT, 'server/src/cli.ts')];
 
 export interface CommandResult {

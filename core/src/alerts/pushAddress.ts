@@ -2,7 +2,7 @@ import { object, string, type InferType, type StringSchema } from 'yup';
 import { textField } from '../common/fields';
 
 /** UnifiedPush is Web Push by another road, so Android phones are `webpush` too. */
-export const PUSH_SERVICES = ['webpush', 'apns'] as const;
+const PUSH_SERVICES = ['webpush', 'apns'] as const;
 export type PushService = (typeof PUSH_SERVICES)[number];
 
 const key = (characters: number): StringSchema =>

@@ -28,4 +28,3 @@ export const contactQuerySchema = pageQuerySchema.shape({
 });
 
 export type ContactInput = InferType<typeof contactSchema>;
-export type ContactQuery = InferType<typeof contactQuerySchema>;

@@ -1,7 +1,7 @@
 import { object, string } from 'yup';
 
 /** A file with a byte-order mark says its own encoding, whatever is asked for. */
-export const FILE_ENCODINGS = ['utf-8', 'windows-1252'] as const;
+const FILE_ENCODINGS = ['utf-8', 'windows-1252'] as const;
 export type FileEncoding = (typeof FILE_ENCODINGS)[number];
 
 /** The code of the refusal that choosing another encoding can mend. */

@@ -2,7 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
 
-export const WINDOW_OPENS_HOUR = 8;
+const WINDOW_OPENS_HOUR = 8;
 export const WINDOW_CLOSES_HOUR = 21;
 /** Campaigns and invitations leave at one text a second for each number. */
 export const PACE_MS = 1000;

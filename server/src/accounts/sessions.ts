@@ -1,5 +1,6 @@
 import { MINUTE } from '../platform/clock';
 import type { Actor, Context, Tx } from '../platform/context';
+import { fixedQuery } from '../platform/database/compiled';
 import { findOwned } from '../platform/database/owned';
 import type { SessionRow } from '../platform/database/tables/accounts';
 import { unauthorized } from '../platform/errors';
@@ -78,15 +79,18 @@ export async function refreshSession(ctx: Context, refreshToken: string): Promis
   return refreshed;
 }
 
-/** Reads the session on every request, so that a removal or a new role applies at once. */
-export async function authenticate(ctx: Context, accessToken: string): Promise<Actor> {
-  const { sessionId, businessId, generation } = await readToken(ctx, 'access', accessToken);
-  const found = await ctx.db
+const sessionWithUser = fixedQuery((db, sessionId: string) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['userId', 'role', 'displayName', 'generation', 'confirmedAt'])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+    .where('sessions.id', '=', sessionId),
+);
+
+/** Reads the session on every request, so that a removal or a new role applies at once. */
+export async function authenticate(ctx: Context, accessToken: string): Promise<Actor> {
+  const { sessionId, businessId, generation } = await readToken(ctx, 'access', accessToken);
+  const [found] = await sessionWithUser(ctx.db, sessionId);
   if (!found) throw unauthorized();
   if (found.confirmedAt === null && found.generation === generation) {
     await ctx.db

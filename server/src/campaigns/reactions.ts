@@ -2,10 +2,12 @@ import type { CampaignCounts } from '@home-care-crm/core/common/events';
 import { CHANNEL_TRAITS } from '@home-care-crm/core/conversations/channels';
 import type { MessageStatus } from '@home-care-crm/core/conversations/message';
 import { keywordOf } from '@home-care-crm/core/texting/keywords';
+import { sql } from 'kysely';
 import { messageReceived, statusChanged } from '../conversations/hooks';
 import { practiceClearing, practiceLeft } from '../numbers/hooks';
 import { HOUR } from '../platform/clock';
 import type { Reaction, Tx } from '../platform/context';
+import { fixedQuery } from '../platform/database/compiled';
 import { findOwned, getOwned } from '../platform/database/owned';
 import type { CampaignRow } from '../platform/database/tables/campaigns';
 import type { MessageRow } from '../platform/database/tables/conversations';
@@ -50,17 +52,21 @@ async function countStatus(tx: Tx, before: MessageRow, after: MessageRow): Promi
   if (before.status === 'queued' && counted.status === 'sending') await topUp(tx, counted);
 }
 
+const latestSentTo = fixedQuery((db, businessId: string, phone: string) =>
+  db
+    .selectFrom('campaignRecipients')
+    .select(['campaignId', 'replied', 'sentAt'])
+    .where(eb => eb.and({ businessId, phone }))
+    .where('sentAt', 'is not', null)
+    .orderBy('sentAt', 'desc')
+    .limit(sql.lit(1)),
+);
+
 /** A text is a reply to the latest campaign that its number was sent. */
 async function countReply(tx: Tx, phone: string, body: string): Promise<void> {
-  const latest = await tx.db
-    .selectFrom('campaignRecipients')
-    .select(['campaignId', 'replied'])
-    .where(eb => eb.and({ businessId: tx.businessId, phone }))
-    .where('sentAt', '>=', tx.now - REPLY_WINDOW_MS)
-    .orderBy('sentAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  if (!latest || latest.replied || keywordOf(body) === 'stop') return;
+  const [latest] = await latestSentTo(tx.db, tx.businessId, phone);
+  if (!latest?.sentAt || tx.now - latest.sentAt > REPLY_WINDOW_MS) return;
+  if (latest.replied || keywordOf(body) === 'stop') return;
   await tx.db
     .updateTable('campaignRecipients')
     .set({ replied: 1 })

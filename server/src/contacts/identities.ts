@@ -1,4 +1,5 @@
 import { inBatches } from '../platform/database/batches';
+import { fixedQuery } from '../platform/database/compiled';
 import type { Db } from '../platform/database/db';
 import type { BusinessScope } from '../platform/database/owned';
 import type { ContactRow, IdentityRow } from '../platform/database/tables/contacts';
@@ -25,15 +26,19 @@ export function identityRow(contact: ContactRow, draft: IdentityDraft): Identity
   };
 }
 
-export function findIdentity(
+const identityByKey = fixedQuery(
+  (db, businessId: string, kind: IdentityKey['kind'], source: string, address: string) =>
+    db
+      .selectFrom('identities')
+      .selectAll()
+      .where(eb => eb.and({ businessId, kind, source, address })),
+);
+
+export async function findIdentity(
   { db, businessId }: BusinessScope,
   { kind, source, address }: IdentityKey,
 ): Promise<IdentityRow | undefined> {
-  return db
-    .selectFrom('identities')
-    .selectAll()
-    .where(eb => eb.and({ businessId, kind, source, address }))
-    .executeTakeFirst();
+  return (await identityByKey(db, businessId, kind, source, address))[0];
 }
 
 export function identitiesOf(db: Db, contactId: string): Promise<IdentityRow[]> {

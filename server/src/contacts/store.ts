@@ -2,7 +2,7 @@ import { fold } from '@home-care-crm/core/common/words';
 import type { ContactInput } from '@home-care-crm/core/contacts/schemas';
 import { distinctTags } from '@home-care-crm/core/contacts/tags';
 import type { Tx } from '../platform/context';
-import { inBatches } from '../platform/database/batches';
+import { insertRows } from '../platform/database/compiled';
 import { getOwned } from '../platform/database/owned';
 import type { ContactRow, IdentityRow } from '../platform/database/tables/contacts';
 import { flag, toJson } from '../platform/database/tables/values';
@@ -65,10 +65,8 @@ export async function createContacts(tx: Tx, drafts: ContactDraft[]): Promise<Co
     identities.push(...draft.identities.map(identity => identityRow(contact, identity)));
     return contact;
   });
-  for (const rows of inBatches(contacts)) await tx.db.insertInto('contacts').values(rows).execute();
-  for (const rows of inBatches(identities)) {
-    await tx.db.insertInto('identities').values(rows).execute();
-  }
+  await insertRows(tx.db, 'contacts', contacts);
+  await insertRows(tx.db, 'identities', identities);
   await contactsCreated.announce(tx, contacts);
   tx.emit('records:changed', { key: ['contacts'] });
   return contacts;

@@ -1,7 +1,7 @@
 import { tagKey } from '@home-care-crm/core/contacts/tags';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Reaction, Tx } from '../platform/context';
-import { inBatches } from '../platform/database/batches';
+import { insertRows } from '../platform/database/compiled';
 import type { BusinessScope } from '../platform/database/owned';
 import type { ContactRow } from '../platform/database/tables/contacts';
 import { fromJson } from '../platform/database/tables/values';
@@ -16,7 +16,7 @@ async function indexTags({ db, businessId }: Tx, contacts: ContactRow[]): Promis
   const rows = contacts.flatMap(({ id: contactId, tags }) =>
     fromJson(tags).map(tag => ({ businessId, contactId, tag, tagKey: tagKey(tag) })),
   );
-  for (const batch of inBatches(rows)) await db.insertInto('contactTags').values(batch).execute();
+  await insertRows(db, 'contactTags', rows);
 }
 
 export const tagIndexing: Reaction[] = [

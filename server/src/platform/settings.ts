@@ -25,9 +25,9 @@ export interface Settings {
 export const IN_MEMORY = ':memory:';
 
 /** Settings are explained in English only. */
-export const operatorPhrase = (en: string): Phrase => ({ en, es: en });
+const operatorPhrase = (en: string): Phrase => ({ en, es: en });
 
-export function urlSetting(protocols: string[], example: string): StringSchema {
+function urlSetting(protocols: string[], example: string): StringSchema {
   return string().test(
     'url',
     operatorPhrase(`Use an address like ${example}.`),

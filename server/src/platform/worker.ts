@@ -2,7 +2,7 @@ import { SECOND } from './clock';
 import type { Log } from './log';
 
 /** Also how soon work written by another server is noticed. */
-export const LONGEST_REST_MS = SECOND;
+const LONGEST_REST_MS = SECOND;
 
 /** A claim on a job or message lasts this long unless its holder is alive to renew it. */
 export const CLAIM_MS = 5 * SECOND;

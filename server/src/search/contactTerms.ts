@@ -1,6 +1,7 @@
 import { contactChanged, contactsCreated } from '../contacts/hooks';
 import type { Reaction, Tx } from '../platform/context';
 import { inBatches } from '../platform/database/batches';
+import { insertRows } from '../platform/database/compiled';
 import type { ContactRow } from '../platform/database/tables/contacts';
 import { emailTerm, nameTerms, numberTerms } from './terms';
 
@@ -24,7 +25,7 @@ async function indexContacts(tx: Tx, contacts: ContactRow[]): Promise<void> {
     const rows = [...terms].flatMap(([contactId, found]) =>
       [...new Set(found)].map(term => ({ businessId, term, contactId })),
     );
-    for (const part of inBatches(rows)) await db.insertInto('contactTerms').values(part).execute();
+    await insertRows(db, 'contactTerms', rows);
   }
 }
 

@@ -1,5 +1,5 @@
 import { bodiesWritten } from '../conversations/hooks';
-import { inBatches } from '../platform/database/batches';
+import { insertRows } from '../platform/database/compiled';
 import type { MessageRow } from '../platform/database/tables/conversations';
 import { businessTerm, messageTerms } from './terms';
 
@@ -12,12 +12,10 @@ export const messageIndexing = bodiesWritten.reaction(async ({ db, businessId },
   if (edited.length > 0) {
     await db.deleteFrom('messageWords').where('messageId', 'in', edited).execute();
   }
-  for (const batch of inBatches(messages.filter(isWrittenByPerson))) {
-    const rows = batch.map(({ id: messageId, body }) => ({
-      businessId,
-      messageId,
-      words: [businessTerm(businessId), ...messageTerms(body)].join(' '),
-    }));
-    await db.insertInto('messageWords').values(rows).execute();
-  }
+  const rows = messages.filter(isWrittenByPerson).map(({ id: messageId, body }) => ({
+    businessId,
+    messageId,
+    words: [businessTerm(businessId), ...messageTerms(body)].join(' '),
+  }));
+  await insertRows(db, 'messageWords', rows);
 });

@@ -3,6 +3,7 @@ import { CHANNEL_TRAITS, type Channel } from '@home-care-crm/core/conversations/
 import type { Attachment } from '@home-care-crm/core/conversations/message';
 import { keywordOf, type Keyword } from '@home-care-crm/core/texting/keywords';
 import type { Tx } from '../../platform/context';
+import { fixedQuery } from '../../platform/database/compiled';
 import { getOwned, type BusinessScope } from '../../platform/database/owned';
 import type { ContactRow } from '../../platform/database/tables/contacts';
 import type { MessageRow } from '../../platform/database/tables/conversations';
@@ -33,16 +34,19 @@ export interface InboundEvent extends Sender {
 
 export type Received = (Arrival & { isRepeat: false }) | { isRepeat: true; message: MessageRow };
 
-export function findByExternalId(
+const byExternalId = fixedQuery((db, businessId: string, source: string, externalId: string) =>
+  db
+    .selectFrom('messages')
+    .selectAll()
+    .where(eb => eb.and({ businessId, source, externalId })),
+);
+
+export async function findByExternalId(
   { db, businessId }: BusinessScope,
   source: string,
   externalId: string,
 ): Promise<MessageRow | undefined> {
-  return db
-    .selectFrom('messages')
-    .selectAll()
-    .where(eb => eb.and({ businessId, source, externalId }))
-    .executeTakeFirst();
+  return (await byExternalId(db, businessId, source, externalId))[0];
 }
 
 /** A client who texts only "Help" may well mean it, so a person must still answer. */

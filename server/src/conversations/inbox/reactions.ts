@@ -1,17 +1,15 @@
 import { staffRemoved } from '../../accounts/users';
 import { contactChanged, contactDeleting, contactsCreated } from '../../contacts/hooks';
 import type { Reaction } from '../../platform/context';
-import { inBatches } from '../../platform/database/batches';
+import { insertRows } from '../../platform/database/compiled';
 import { getOwned } from '../../platform/database/owned';
 import { recount } from './counts';
 import { emptyThread, saveThread } from './threadStore';
 
 export const inboxReactions: Reaction[] = [
-  contactsCreated.reaction(async (tx, contacts) => {
-    for (const batch of inBatches(contacts)) {
-      await tx.db.insertInto('threads').values(batch.map(emptyThread)).execute();
-    }
-  }),
+  contactsCreated.reaction((tx, contacts) =>
+    insertRows(tx.db, 'threads', contacts.map(emptyThread)),
+  ),
   contactChanged.reaction(async (tx, { after }) => {
     const thread = await getOwned(tx, 'threads', after.threadId);
     await saveThread(tx, thread, { contactType: after.type }, after);

@@ -1,6 +1,7 @@
 import type { ThreadEvent } from '@home-care-crm/core/conversations/message';
 import type { Actor, Tx } from '../../platform/context';
 import { inBatches } from '../../platform/database/batches';
+import { insertRows } from '../../platform/database/compiled';
 import type { MessageRow } from '../../platform/database/tables/conversations';
 import { toJson, type Flag } from '../../platform/database/tables/values';
 import { newId } from '../../platform/ids';
@@ -59,7 +60,7 @@ export function messageRow(businessId: string, createdAt: number, draft: Message
 export async function appendMessages(tx: Tx, drafts: MessageDraft[]): Promise<MessageRow[]> {
   const rows = drafts.map(draft => messageRow(tx.businessId, tx.now, draft));
   for (const batch of inBatches(rows)) {
-    await tx.db.insertInto('messages').values(batch).execute();
+    await insertRows(tx.db, 'messages', batch);
     for (const message of await presentMessages(tx.db, batch)) tx.emit('message:new', message);
   }
   await bodiesWritten.announce(tx, rows);

@@ -1,4 +1,5 @@
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
+import { fixedQuery } from './compiled';
 import { notFound } from '../errors';
 import type { Db, Tables } from './db';
 import type { BusinessRecord } from './tables/values';
@@ -13,15 +14,26 @@ export interface BusinessScope {
   businessId: string;
 }
 
+const lookUps = new Map<
+  OwnedTable,
+  (db: Db, id: string, businessId: string) => Promise<unknown[]>
+>();
+
 export async function findOwned<Table extends OwnedTable>(
   { db, businessId }: BusinessScope,
   table: Table,
   id: string,
 ): Promise<Selectable<Tables[Table]> | undefined> {
-  const { rows } = await sql<Selectable<Tables[Table]>>`
-    select * from ${sql.table(table)} where "id" = ${id} and "businessId" = ${businessId}
-  `.execute(db);
-  return rows[0];
+  const lookUp =
+    lookUps.get(table) ??
+    fixedQuery((handle, id: string, businessId: string) =>
+      handle
+        .selectFrom(table as 'jobs')
+        .selectAll()
+        .where(eb => eb.and({ id, businessId })),
+    );
+  lookUps.set(table, lookUp);
+  return (await lookUp(db, id, businessId))[0] as Selectable<Tables[Table]> | undefined;
 }
 
 /** Another business's record is as unknown as one that never was: both are a 404. */

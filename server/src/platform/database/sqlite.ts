@@ -56,6 +56,8 @@ export function sqliteDialect(dataDir: string): Dialect {
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  // Commits rewrite the same index pages, so a longer log is copied back far fewer times.
+  file.pragma('wal_autocheckpoint = 4000');
   // Each write's savepoint would otherwise copy the pages that it changes to a temporary file.
   file.pragma('temp_store = MEMORY');
   file.pragma('cache_size = -40000');

@@ -1,8 +1,8 @@
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS } from '@home-care-crm/core/common/limits';
 import Fastify, { errorCodes, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Authenticate, Context } from '../context';
 import { notFound } from '../errors';
 import { sendRefusal, tooLarge, toRefusal } from './errorAnswers';
@@ -45,6 +45,18 @@ function allowOtherSites(http: FastifyInstance, { url }: Route): void {
   }
 }
 
+/** Helmet itself, set up once: its Fastify plugin sets it up again for every request. */
+function addSecurityHeaders(http: FastifyInstance): void {
+  const setHeaders = helmet({
+    // The server may be reached over plain HTTP on an office network.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+  http.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
+}
+
 export async function createHttp(
   ctx: Context,
   authenticate: Authenticate,
@@ -66,11 +78,7 @@ export async function createHttp(
 
   await http.register(cookie);
   await http.register(rateLimit, { global: false });
-  await http.register(helmet, {
-    // The server may be reached over plain HTTP on an office network.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-    strictTransportSecurity: { includeSubDomains: false },
-  });
+  addSecurityHeaders(http);
 
   for (const route of routes) {
     void http.register((scope, _options, done) => {
