@@ -71,7 +71,8 @@ export const OpportunityCard = memo(function OpportunityCard({
       drag.lift(card, pointer);
     })
     .onUpdate(drag.follow)
-    .onEnd((_pointer, finished) => {
+    .onEnd((pointer, finished) => {
+      drag.follow(pointer);
       drag.release(finished);
       setTimeout(() => wasDragged.set(false), HOLD_MS);
     });

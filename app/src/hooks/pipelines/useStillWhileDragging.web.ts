@@ -1,13 +1,18 @@
 import { useEffect } from 'react';
 import { useStableCallback } from '../useStableCallback';
 
-/** A browser would turn a moving finger into a scroll. It must know of the listener beforehand. */
+/** Captured, so that it comes before the column under the finger. */
+const LISTENING = { capture: true, passive: false };
+
+/** A moving finger would scroll or pull to refresh. A browser must know of the listener beforehand. */
 export function useStillWhileDragging(isDragging: boolean): void {
   const hold = useStableCallback((event: TouchEvent) => {
-    if (isDragging && event.cancelable) event.preventDefault();
+    if (!isDragging) return;
+    event.preventDefault();
+    event.stopPropagation();
   });
   useEffect(() => {
-    document.addEventListener('touchmove', hold, { passive: false });
-    return () => document.removeEventListener('touchmove', hold);
+    document.addEventListener('touchmove', hold, LISTENING);
+    return () => document.removeEventListener('touchmove', hold, LISTENING);
   }, [hold]);
 }
