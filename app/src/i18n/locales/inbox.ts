@@ -124,7 +124,7 @@ export const inbox = bilingual({
     search: 'Buscar personas y mensajes',
     searchingAll: 'Resultados de conversaciones abiertas y cerradas',
     searchingDevice: 'Sin conexión: solo nombres y números guardados',
-    filter: { all: 'Todas', 'needs-reply': 'Por responder', unread: 'Sin leer', mine: 'Mías' },
+    filter: { all: 'Todas', 'needs-reply': 'Pendientes', unread: 'Sin leer', mine: 'Mías' },
     folder: { open: 'Abiertas', snoozed: 'Pospuestas', closed: 'Cerradas' },
     filters: {
       title: 'Filtros',

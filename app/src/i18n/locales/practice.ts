@@ -103,7 +103,7 @@ export const practice = bilingual({
     },
     sent: 'Lo que envió la agencia',
     sentHint: 'Elige uno para verlo en su teléfono.',
-    sentTo: 'Para {{to}}',
+    sentTo: 'A {{to}}',
     nothingSent: 'Aún nada. Aquí aparecen las respuestas, las invitaciones y las campañas.',
     over: 'La práctica terminó',
     overHint: 'Tu agencia ya tiene un número real; haz las pruebas desde un teléfono real.',
