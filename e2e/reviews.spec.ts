@@ -1,7 +1,7 @@
 import type { Contact } from '@home-care-crm/core/contacts/types';
 import type { Page } from '@playwright/test';
 import type { Agency } from '../scripts/support/agency';
-import { PHONE } from './support/browser';
+import { DESK, PHONE } from './support/browser';
 import { expect, test } from './support/fixtures';
 import { expectAccessible, shoot } from './support/looks';
 
@@ -85,16 +85,19 @@ test('from a thread to an invitation, its link, a review and the figures', async
   await agency.api.patch('/business', { reviewLink: `${server.url}/health` });
   const dana = await addClient(agency, 'Dana Whitlock', '+12025550118');
   await agency.text('+12025550118', 'Thank you for everything');
-  const page = await openApp(agency.admin, `threads/${dana.threadId}`, { userAgent: SAFARI });
+  const page = await openApp(agency.admin, `threads/${dana.threadId}`, {
+    userAgent: SAFARI,
+    viewport: PHONE,
+  });
 
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Ask for a review' }).click();
+  await page.getByRole('button', { name: 'Ask for a review' }).click();
   await expect(page.getByRole('button', { name: /Send at 8:00/ })).toBeEnabled();
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Send now' }).click();
   await expect(page.getByText('Review invitation')).toBeVisible();
 
+  await page.setViewportSize(DESK);
   await page.goto('/app/practice');
   await page.getByRole('button', { name: /would you share a review/ }).click();
   const opened = page.context().waitForEvent('page');

@@ -18,18 +18,6 @@ interface ToggleRowProps extends Omit<RowProps, 'onPress' | 'trailing'> {
   onChange: (checked: boolean) => void;
 }
 
-export function CheckboxRow({ checked, onChange, ...row }: ToggleRowProps): ReactElement {
-  return (
-    <Row
-      role="checkbox"
-      aria-checked={checked}
-      trailing={<CheckMark checked={checked} />}
-      onPress={() => onChange(!checked)}
-      {...row}
-    />
-  );
-}
-
 export function SwitchRow({ checked, onChange, ...row }: ToggleRowProps): ReactElement {
   const track = checked ? 'items-end bg-primary' : 'items-start bg-quiet';
   return (

@@ -10,6 +10,7 @@ import { AttachButton } from '../../attachments/AttachButton';
 import { Button } from '../../common/Button';
 import { IconButton } from '../../common/IconButton';
 import { LaterSheet } from '../../common/LaterSheet';
+import { AskForReviewSheet } from '../../reviews/AskForReviewSheet';
 import { DestinationPicker } from './DestinationPicker';
 import { SavedRepliesSheet } from './SavedRepliesSheet';
 
@@ -33,8 +34,10 @@ export function ToolRow({
   const { isNote, isOpen, target, draft } = composer;
   const canSend = composer.canSend && !uploads.busy;
   const { t } = useTranslation();
-  const { isDesk } = useLayout();
-  const [sheet, setSheet] = useState<'saved' | 'later' | null>(null);
+  const { isDesk, isWide } = useLayout();
+  // With nothing to send later, its place is free. A wide screen has the contact panel instead.
+  const offersReview = !isWide && !canSend && contact.type === 'client';
+  const [sheet, setSheet] = useState<'saved' | 'later' | 'review' | null>(null);
   const close = (): void => setSheet(null);
   const send = {
     label: t(isNote ? 'thread.addNote' : 'thread.send'),
@@ -63,13 +66,22 @@ export function ToolRow({
             disabled={!isOpen}
             onPress={() => setSheet('saved')}
           />
-          <IconButton
-            variant="bare"
-            icon="clock-outline"
-            label={t('thread.later.title')}
-            disabled={!canSend}
-            onPress={() => setSheet('later')}
-          />
+          {offersReview ? (
+            <IconButton
+              variant="bare"
+              icon="star-plus-outline"
+              label={t('thread.askForReview')}
+              onPress={() => setSheet('review')}
+            />
+          ) : (
+            <IconButton
+              variant="bare"
+              icon="clock-outline"
+              label={t('thread.later.title')}
+              disabled={!canSend}
+              onPress={() => setSheet('later')}
+            />
+          )}
         </>
       )}
       <View className="flex-1 items-end pr-2">{counter}</View>
@@ -82,6 +94,7 @@ export function ToolRow({
           onClose={close}
         />
       )}
+      {sheet === 'review' && <AskForReviewSheet visible contactId={contact.id} onClose={close} />}
       {sheet === 'later' && (
         <LaterSheet
           title={t('thread.later.title')}
