@@ -139,3 +139,30 @@ test('staff move cards by mouse, by finger and with Move, and add one from a con
   await button(desk, /Open conversation/).click();
   await expect(desk).toHaveURL(new RegExp(id));
 });
+
+test('a refused move puts the card back, and its long column still pages', async ({
+  agency,
+  openApp,
+}) => {
+  const stages = [{ name: 'New' }, { name: 'Referring' }];
+  const pipeline = await agency.api.post<Pipeline>('/pipelines', {
+    name: 'Partners',
+    kind: 'other',
+    stages,
+  });
+  const { id: contactId } = await agency.api.post<Contact>('/contacts', { name: 'Howard Lin' });
+  for (let value = 1; value <= 35; value++) {
+    await agency.api.post('/opportunities', { pipelineId: pipeline.id, contactId, value });
+  }
+  const page = await openApp(agency.admin, 'pipelines');
+  const error = { code: 'refused', message: 'It could not be moved.' };
+  await page.route('**/opportunities/*', route => route.fulfill({ status: 409, json: { error } }));
+  await button(page, 'Move Howard Lin').first().click();
+  await page.getByRole('radio', { name: 'Referring' }).click();
+  await expect(page.getByText(error.message)).toBeVisible();
+  await button(column(page, 'New'), /\$35,/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(button(page, /\$1,/)).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [100] });
+});

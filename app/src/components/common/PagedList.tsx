@@ -59,6 +59,8 @@ export function PagedList<Item extends { id: string }>({
   const [refreshing, setRefreshing] = useState(false);
   const pages = query.data?.pages;
   const rows = useMemo(() => items ?? pages?.flatMap(page => page.items) ?? [], [items, pages]);
+  // Read while rendering: a query renders again only for the fields that were read.
+  const canLoadMore = query.hasNextPage && !query.isFetching;
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
@@ -84,9 +86,7 @@ export function PagedList<Item extends { id: string }>({
           onRefresh={() => void refresh()}
         />
       }
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
-      }}
+      onEndReached={canLoadMore ? () => query.fetchNextPage() : undefined}
       onEndReachedThreshold={1}
       initialNumToRender={12}
       windowSize={7}

@@ -1,0 +1,37 @@
+import type { Pipeline } from '@home-care-crm/core/pipelines/types';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Board } from '../../src/components/pipelines/Board';
+import { answerRequests } from '../support/answerRequests';
+import { renderSignedIn } from '../support/renderSignedIn';
+
+const PATIENCE = { timeout: 30_000 };
+const PIPELINE: Pipeline = {
+  id: 'hiring',
+  businessId: 'willow',
+  name: 'Hiring',
+  kind: 'recruiting',
+  stages: ['Applied', 'Interview'].map((name, order) => ({ id: name, name, order })),
+};
+const CARD = {
+  id: 'card',
+  stageId: 'Applied',
+  status: 'open',
+  value: 1250.5,
+  stageEnteredAt: '2020-01-06T15:00:00Z',
+  contact: { name: 'Lucía Herrera', named: true },
+};
+
+test('the board draws a card on a phone, and Move saves its new stage', async () => {
+  const cards = [CARD];
+  const seen = answerRequests(({ route }) => [
+    200,
+    { items: route === 'GET /opportunities' ? cards.splice(0) : [], nextCursor: null },
+  ]);
+  await renderSignedIn(<Board pipeline={PIPELINE} status="open" />);
+  await screen.findByText('$1,250.50', {}, PATIENCE);
+  await fireEvent.press(screen.getByLabelText('Move Lucía Herrera'));
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Interview' }, PATIENCE));
+  const saved = (): unknown =>
+    seen.find(({ route }) => route === 'PATCH /opportunities/card')?.body;
+  await waitFor(() => expect(saved()).toEqual({ stageId: 'Interview' }), PATIENCE);
+});
