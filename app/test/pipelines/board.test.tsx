@@ -27,10 +27,10 @@ test('the board draws a card on a phone, and Move saves its new stage', async ()
     200,
     { items: route === 'GET /opportunities' ? cards.splice(0) : [], nextCursor: null },
   ]);
-  await renderSignedIn(<Board pipeline={PIPELINE} status="open" />);
+  renderSignedIn(<Board pipeline={PIPELINE} status="open" />);
   await screen.findByText('$1,250.50', {}, PATIENCE);
-  await fireEvent.press(screen.getByLabelText('Move Lucía Herrera'));
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Interview' }, PATIENCE));
+  fireEvent.press(screen.getByLabelText('Move Lucía Herrera'));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Interview' }, PATIENCE));
   const saved = (): unknown =>
     seen.find(({ route }) => route === 'PATCH /opportunities/card')?.body;
   await waitFor(() => expect(saved()).toEqual({ stageId: 'Interview' }), PATIENCE);
